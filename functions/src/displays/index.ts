@@ -1,0 +1,1 @@
+export { recordDisplayHeartbeat } from './record-display-heartbeat';

@@ -1,0 +1,5 @@
+import type { Contract } from './contract';
+
+export const adminContracts = {} satisfies Record<string, Contract>;
+
+export type AdminErrorReason = never;

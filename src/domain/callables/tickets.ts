@@ -1,0 +1,5 @@
+import type { Contract } from './contract';
+
+export const ticketContracts = {} satisfies Record<string, Contract>;
+
+export type TicketErrorReason = never;

@@ -1,0 +1,15 @@
+/** Returns `text` in NFC, trimmed, with each run of whitespace or control characters as one space. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+/** Returns the form of `text` that search and duplicate checks compare: lowercase, without diacritics. */
+export function foldText(text: string): string {
+  return normalizeText(text).normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+}
+
+/** Compares in natural order: "Room 2" sorts before "Room 10". */
+export const compareLabels = new Intl.Collator('en', { numeric: true, sensitivity: 'base' }).compare;
