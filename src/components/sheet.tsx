@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocale } from '@/i18n';
+import { colors, radii, spacing } from '@/theme';
+
+import { AppText } from './app-text';
+import { IconButton } from './button';
+import { LocaleProvider } from './locale-provider';
+import { useWindowClass } from './use-window-class';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Called by the close button, the backdrop, Android Back and Escape. */
+  onClose: () => void;
+  /** Pass false for content that scrolls by itself, such as a FlatList. The sheet then takes its full height. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet on a phone and a centered dialog on wider windows. It is open while mounted.
+ * iOS presents one Modal at a time per parent, so render a second sheet inside the first or in place of it.
+ */
+export function Sheet({ title, subtitle, onClose, isScrollable = true, children }: SheetProps) {
+  const { t, language } = useLocale();
+  const insets = useSafeAreaInsets();
+  const isCentered = useWindowClass() !== 'phone';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <LocaleProvider language={language}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingTop: insets.top + spacing.xl }, isCentered && styles.centeredContainer]}
+        >
+          <Animated.View
+            entering={FadeInDown.duration(200)}
+            style={[
+              styles.sheet,
+              isCentered ? styles.dialog : { paddingBottom: insets.bottom },
+              !isScrollable && styles.fullHeight,
+            ]}
+          >
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+                {!!subtitle && <AppText variant="caption">{subtitle}</AppText>}
+              </View>
+              <IconButton icon="close" color="textSecondary" label={t('common.close')} onPress={onClose} />
+            </View>
+            {isScrollable ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.content, styles.fullHeight]}>{children}</View>
+            )}
+          </Animated.View>
+          <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={onClose} />
+        </KeyboardAvoidingView>
+      </LocaleProvider>
+    </Modal>
+  );
+}
+
+/** Cancels the sheet's horizontal padding, for rows that have their own. */
+export function SheetRows({ children }: { children: ReactNode }) {
+  return <View style={styles.rows}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  centeredContainer: { justifyContent: 'center', alignItems: 'center' },
+  backdrop: { position: 'absolute', top: 0, bottom: 0, start: 0, end: 0, backgroundColor: colors.backdrop },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  dialog: { width: 460, maxHeight: 720, marginBottom: spacing.xl, borderRadius: radii.sheet },
+  fullHeight: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: spacing.sm, paddingEnd: spacing.xs },
+  titles: { flex: 1, gap: spacing.xs, paddingStart: spacing.lg, paddingTop: spacing.md },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  rows: { marginHorizontal: -spacing.lg },
+});

@@ -1,0 +1,92 @@
+import { useEffect, useId, useRef, useState, type ReactNode } from 'react';
+import { Pressable, View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useServices } from '@/services/services-context';
+import { colors, PRESSED_OPACITY, tvFocus, tvRadii } from '@/theme';
+
+import { useFocusScope } from './focus-scope';
+import { createTvStyles, useTvCanvas } from './tv-canvas';
+
+export interface TvPressableProps extends AccessibilityProps {
+  onPress?: () => void;
+  onFocusChange?: (isFocused: boolean) => void;
+  /** Takes focus when it mounts or turns true. */
+  hasPreferredFocus?: boolean;
+  /** The corner radius in canvas pixels. */
+  radius?: number;
+  hasOutline?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+  children?: ReactNode;
+}
+
+const OUTLINE_EXTENT = tvFocus.outlineWidth + tvFocus.outlineOffset;
+
+/** A control that the D-pad can focus. It keeps its own focus state, so a move renders only two controls. */
+export function TvPressable(props: TvPressableProps) {
+  const {
+    onFocusChange,
+    hasPreferredFocus,
+    radius = tvRadii.card,
+    hasOutline = true,
+    style,
+    children,
+    ...rest
+  } = props;
+  const { remoteControl } = useServices();
+  const { isActive, memory } = useFocusScope();
+  const { scale } = useTvCanvas();
+  const styles = useStyles();
+  const controlId = useId();
+  const viewRef = useRef<View>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (hasPreferredFocus) memory.rememberControl(controlId);
+  }, [hasPreferredFocus, memory, controlId]);
+
+  useEffect(() => {
+    if (isActive && memory.isRemembered(controlId) && viewRef.current) remoteControl.requestFocus(viewRef.current);
+  }, [isActive, hasPreferredFocus, memory, controlId, remoteControl]);
+
+  function changeFocus(hasFocus: boolean): void {
+    if (hasFocus && isActive) memory.rememberControl(controlId);
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
+  return (
+    <Pressable
+      ref={viewRef}
+      role="button"
+      disabled={!isActive}
+      focusable={isActive}
+      tabIndex={isActive ? 0 : -1}
+      hasTVPreferredFocus={hasPreferredFocus}
+      onFocus={() => changeFocus(true)}
+      onBlur={() => changeFocus(false)}
+      style={({ pressed }) => [styles.control, { borderRadius: radius * scale }, style, pressed && styles.pressed]}
+      {...rest}
+    >
+      {children}
+      {isFocused && isActive && hasOutline && (
+        <View testID="focus-outline" style={[styles.outline, { borderRadius: (radius + OUTLINE_EXTENT) * scale }]} />
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createTvStyles({
+  control: { outlineWidth: 0, outlineStyle: 'solid' },
+  pressed: { opacity: PRESSED_OPACITY },
+  outline: {
+    position: 'absolute',
+    top: -OUTLINE_EXTENT,
+    bottom: -OUTLINE_EXTENT,
+    start: -OUTLINE_EXTENT,
+    end: -OUTLINE_EXTENT,
+    borderWidth: tvFocus.outlineWidth,
+    borderColor: colors.textPrimary,
+    pointerEvents: 'none',
+  },
+});

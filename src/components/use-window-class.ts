@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+import { breakpoints } from '@/theme';
+
+export function useWindowClass(): 'phone' | 'tablet' | 'desktop' {
+  const { width } = useWindowDimensions();
+  if (width >= breakpoints.desktop) return 'desktop';
+  return width >= breakpoints.tablet ? 'tablet' : 'phone';
+}

@@ -1,0 +1,10 @@
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+export interface FileExportService {
+  /** Hands `file` to the user: through the share sheet on a device, as a download in a browser. */
+  exportFile(file: TextFile): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import { playSound, type AudioService } from './audio-service';
+
+export function createNativeAudioService(): AudioService {
+  return { playSound };
+}
