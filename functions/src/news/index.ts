@@ -1,1 +1,2 @@
-export {};
+export { listNewsFeeds } from './list-news-feeds';
+export { newsFeed } from './news-feed';
