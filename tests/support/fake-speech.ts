@@ -2,6 +2,6 @@
 export function createFakeSpeechServices() {
   return {
     speech: { speakText: jest.fn(async () => {}) },
-    audio: { playSound: jest.fn(async () => {}) },
+    audio: { playChime: jest.fn(async () => {}), playWav: jest.fn(async () => {}) },
   };
 }
