@@ -30,9 +30,12 @@ export function createKeyboardRemote(): RemoteControlService {
       event.preventDefault();
       moveFocus(event.keyCode);
       emitKey(direction);
-    } else if (event.key === 'Enter' && event.repeat && !isLongSelect) {
+    } else if (event.key === 'Enter' && event.repeat) {
+      // A browser clicks the focused button on each repeat; a remote does not.
+      event.preventDefault();
+      event.stopPropagation();
+      if (!isLongSelect) emitKey('long_select');
       isLongSelect = true;
-      emitKey('long_select');
     } else if (event.key === 'Escape') {
       [...backHandlers].at(-1)?.();
     } else if (event.key.toLowerCase() === 'm') {

@@ -1,19 +1,8 @@
 import { createContext, use, useState, type ReactNode } from 'react';
 
-/** Remembers which control of a scope has focus, so that the scope can restore it. */
-class FocusMemory {
-  private controlId: string | null = null;
+import { FocusRegistry } from './focus-registry';
 
-  rememberControl(controlId: string): void {
-    this.controlId = controlId;
-  }
-
-  isRemembered(controlId: string): boolean {
-    return this.controlId === controlId;
-  }
-}
-
-const FocusScopeContext = createContext({ isActive: true, memory: new FocusMemory() });
+const FocusScopeContext = createContext({ isActive: true, registry: new FocusRegistry() });
 
 export function useFocusScope() {
   return use(FocusScopeContext);
@@ -25,6 +14,6 @@ export function useFocusScope() {
  */
 export function FocusScope({ isActive = true, children }: { isActive?: boolean; children: ReactNode }) {
   const parent = useFocusScope();
-  const [memory] = useState(() => new FocusMemory());
-  return <FocusScopeContext value={{ isActive: isActive && parent.isActive, memory }}>{children}</FocusScopeContext>;
+  const [registry] = useState(() => new FocusRegistry());
+  return <FocusScopeContext value={{ isActive: isActive && parent.isActive, registry }}>{children}</FocusScopeContext>;
 }

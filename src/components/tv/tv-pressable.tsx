@@ -33,24 +33,28 @@ export function TvPressable(props: TvPressableProps) {
     children,
     ...rest
   } = props;
-  const { remoteControl } = useServices();
-  const { isActive, memory } = useFocusScope();
+  const { remoteControl, formFactor } = useServices();
+  const { isActive, registry } = useFocusScope();
   const { scale } = useTvCanvas();
   const styles = useStyles();
   const controlId = useId();
   const viewRef = useRef<View>(null);
+  const isTv = formFactor === 'tv';
   const [isFocused, setIsFocused] = useState(false);
+  // `hasTVPreferredFocus` works before the native screen is attached, but on Android it overrides `focusable`.
+  const [hasInitialFocus] = useState(isTv && isActive && hasPreferredFocus);
 
   useEffect(() => {
-    if (hasPreferredFocus) memory.rememberControl(controlId);
-  }, [hasPreferredFocus, memory, controlId]);
+    if (hasPreferredFocus) registry.preferControl(controlId);
+  }, [hasPreferredFocus, registry, controlId]);
 
   useEffect(() => {
-    if (isActive && memory.isRemembered(controlId) && viewRef.current) remoteControl.requestFocus(viewRef.current);
-  }, [isActive, hasPreferredFocus, memory, controlId, remoteControl]);
+    if (isActive)
+      return registry.addControl(controlId, () => viewRef.current && remoteControl.requestFocus(viewRef.current));
+  }, [isActive, registry, controlId, remoteControl]);
 
   function changeFocus(hasFocus: boolean): void {
-    if (hasFocus && isActive) memory.rememberControl(controlId);
+    if (hasFocus && isActive) registry.recordFocus(controlId);
     setIsFocused(hasFocus);
     onFocusChange?.(hasFocus);
   }
@@ -62,14 +66,19 @@ export function TvPressable(props: TvPressableProps) {
       disabled={!isActive}
       focusable={isActive}
       tabIndex={isActive ? 0 : -1}
-      hasTVPreferredFocus={hasPreferredFocus}
+      hasTVPreferredFocus={hasInitialFocus}
       onFocus={() => changeFocus(true)}
       onBlur={() => changeFocus(false)}
-      style={({ pressed }) => [styles.control, { borderRadius: radius * scale }, style, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        isTv && styles.noPlatformOutline,
+        { borderRadius: radius * scale },
+        style,
+        pressed && styles.pressed,
+      ]}
       {...rest}
     >
       {children}
-      {isFocused && isActive && hasOutline && (
+      {isTv && isFocused && isActive && hasOutline && (
         <View testID="focus-outline" style={[styles.outline, { borderRadius: (radius + OUTLINE_EXTENT) * scale }]} />
       )}
     </Pressable>
@@ -77,7 +86,7 @@ export function TvPressable(props: TvPressableProps) {
 }
 
 const useStyles = createTvStyles({
-  control: { outlineWidth: 0, outlineStyle: 'solid' },
+  noPlatformOutline: { outlineWidth: 0, outlineStyle: 'solid' },
   pressed: { opacity: PRESSED_OPACITY },
   outline: {
     position: 'absolute',

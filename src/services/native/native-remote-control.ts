@@ -3,15 +3,34 @@ import { BackHandler, Platform, TVEventControl, TVEventHandler, type HWEvent } f
 import type { RemoteControlService, RemoteKey } from '../remote-control';
 
 const KEY_ACTION_DOWN = 0;
-const SHORT_PRESS_KEYS: RemoteKey[] = ['up', 'down', 'left', 'right', 'select'];
+
+/** Sent on release. A swipe is the Siri Remote's form of an arrow key. */
+const SHORT_PRESS_KEYS: Partial<Record<string, RemoteKey>> = {
+  up: 'up',
+  down: 'down',
+  left: 'left',
+  right: 'right',
+  swipeUp: 'up',
+  swipeDown: 'down',
+  swipeLeft: 'left',
+  swipeRight: 'right',
+  select: 'select',
+};
+
+/** Sent when the hold is recognized and again on release, in place of the short press. */
+const LONG_PRESS_KEYS: Partial<Record<string, RemoteKey>> = {
+  longUp: 'up',
+  longDown: 'down',
+  longLeft: 'left',
+  longRight: 'right',
+  longSelect: 'long_select',
+};
 
 function getRemoteKey({ eventType, eventKeyAction }: HWEvent): RemoteKey | undefined {
-  // `longSelect` is sent when the hold is recognized and again on release.
-  if (eventType === 'longSelect') return eventKeyAction === KEY_ACTION_DOWN ? 'long_select' : undefined;
-  if (eventKeyAction === KEY_ACTION_DOWN) return undefined;
+  if (eventKeyAction === KEY_ACTION_DOWN) return LONG_PRESS_KEYS[eventType];
   // On tvOS, `menu` is the Back button and goes to BackHandler.
   if (eventType === 'menu') return Platform.OS === 'android' ? 'menu' : undefined;
-  return SHORT_PRESS_KEYS.find((key) => key === eventType);
+  return SHORT_PRESS_KEYS[eventType];
 }
 
 export function createNativeRemoteControl(): RemoteControlService {
@@ -43,7 +62,8 @@ export function createNativeRemoteControl(): RemoteControlService {
     },
 
     requestFocus(view) {
-      if (Platform.isTV) view.requestTVFocus();
+      // A view command can reach the UI thread before the commit that makes `view` focusable.
+      if (Platform.isTV) requestAnimationFrame(() => view.requestTVFocus());
     },
   };
 }
