@@ -1,1 +1,10 @@
-export {};
+export { createOrganisation } from './create-organisation';
+export { eraseExpiredNames } from './erase-expired-names';
+export { inviteStaffUser } from './invite-staff-user';
+export { removeDisplay } from './remove-display';
+export { removeStaffUser } from './remove-staff-user';
+export { saveOrganisation } from './save-organisation';
+export { saveServicePoint } from './save-service-point';
+export { saveUnit } from './save-unit';
+export { saveUnitSettings } from './save-unit-settings';
+export { updateStaffRole } from './update-staff-role';

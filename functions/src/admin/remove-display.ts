@@ -1,0 +1,18 @@
+import { isPairedDisplay } from '@/domain/paired-display';
+
+import { defineCallable } from '../shared/define-callable';
+import { readDocument, requireOrgDocument } from '../shared/documents';
+import { recordDisplayRemoval } from './display-removals';
+import { deleteStaffUsers } from './staff-users';
+
+export const removeDisplay = defineCallable('removeDisplay', async ({ display_id }, caller) => {
+  const heartbeat = await readDocument('displayHeartbeats', display_id);
+  const staffUser = await readDocument('staffUsers', heartbeat?.user_id ?? display_id);
+
+  if (staffUser && isPairedDisplay(staffUser)) {
+    await deleteStaffUsers([requireOrgDocument(staffUser, caller.org_id, `display_id=${display_id}`)]);
+  } else {
+    await recordDisplayRemoval(requireOrgDocument(heartbeat, caller.org_id, `display_id=${display_id}`));
+  }
+  return {};
+});

@@ -1,0 +1,45 @@
+import { AppError } from '@/domain/app-error';
+import type { StaffUser } from '@/domain/documents';
+import { isPairedDisplay } from '@/domain/paired-display';
+
+import { getDocumentRef, readOrgDocument, readQuery } from '../shared/documents';
+import { getAdminAuth, getDatabase } from '../shared/firebase';
+import { ignoreMissingAccount } from './auth-accounts';
+
+/** Returns the StaffUser `userId` of `orgId`. Throws for the owner and for a paired display, whose roles are fixed. */
+export async function readEditableStaffUser(userId: string, orgId: string): Promise<StaffUser> {
+  const [staffUser, organisation] = await Promise.all([
+    readOrgDocument('staffUsers', userId, orgId),
+    readOrgDocument('organisations', orgId, orgId),
+  ]);
+  if (organisation.owner_id === userId) throw new AppError('owner_protected', `user_id=${userId} is the owner`);
+  if (isPairedDisplay(staffUser)) {
+    throw new AppError('invalid_input', `user_id=${userId} is a paired display`, { field: 'user_id' });
+  }
+  return staffUser;
+}
+
+/** A person keeps the account, but its sessions end, so that a later invitation does not revive a lost device. */
+function endAccountSessions(staffUser: StaffUser): Promise<void> {
+  const auth = getAdminAuth();
+  return isPairedDisplay(staffUser) ? auth.deleteUser(staffUser.id) : auth.revokeRefreshTokens(staffUser.id);
+}
+
+/** Deletes `staffUsers` with their preferences and heartbeats in one batch, then ends their sessions. */
+export async function deleteStaffUsers(staffUsers: StaffUser[]): Promise<void> {
+  const heartbeats = await Promise.all(
+    staffUsers.map(({ id, org_id }) =>
+      readQuery({ collection: 'displayHeartbeats', orgId: org_id, filters: [['user_id', '==', id]] }),
+    ),
+  );
+
+  const batch = getDatabase().batch();
+  for (const { id } of staffUsers) {
+    batch.delete(getDocumentRef('staffUsers', id));
+    batch.delete(getDocumentRef('staffPreferences', id));
+  }
+  for (const { id } of heartbeats.flat()) batch.delete(getDocumentRef('displayHeartbeats', id));
+  await batch.commit();
+
+  await Promise.all(staffUsers.map((staffUser) => ignoreMissingAccount(endAccountSessions(staffUser))));
+}

@@ -1,0 +1,18 @@
+import type { Query } from '../query';
+
+/** Tickets closed before `cutoffMs` that still have a name. An erased ticket leaves the results, so paging needs no cursor. */
+export function buildExpiredNamesQuery(orgId: string, cutoffMs: number, limit: number): Query<'tickets'> {
+  return {
+    collection: 'tickets',
+    orgId,
+    filters: [
+      ['customer_name', '>', ''],
+      ['closed_at', '<', cutoffMs],
+    ],
+    orderBy: [
+      ['customer_name', 'asc'],
+      ['closed_at', 'asc'],
+    ],
+    limit,
+  };
+}
