@@ -1,5 +1,6 @@
 import { encodeDocument, type DisplayHeartbeat } from '@/domain/documents';
 
+import { consumeDisplayRemoval } from '../admin/display-removals';
 import { defineCallable } from '../shared/define-callable';
 import { getDocumentRef, readDocument, readOrgDocument, requireOrgDocument } from '../shared/documents';
 
@@ -9,6 +10,7 @@ export const recordDisplayHeartbeat = defineCallable('recordDisplayHeartbeat', a
     readDocument('displayHeartbeats', input.device_id),
   ]);
   if (previous) requireOrgDocument(previous, caller.org_id, `displayHeartbeats/${input.device_id}`);
+  if (!previous && (await consumeDisplayRemoval(input.device_id, caller.id))) return { is_removed: true };
 
   const heartbeat: DisplayHeartbeat = {
     id: input.device_id,
@@ -19,5 +21,5 @@ export const recordDisplayHeartbeat = defineCallable('recordDisplayHeartbeat', a
     has_audio: input.has_audio,
   };
   await getDocumentRef('displayHeartbeats', heartbeat.id).set(encodeDocument(heartbeat));
-  return {};
+  return { is_removed: false };
 });

@@ -7,6 +7,7 @@ export const displayContracts = {
   recordDisplayHeartbeat: {
     access: 'staff',
     input: z.object({ device_id: z.uuid(), unit_id: idSchema, has_audio: z.boolean() }),
-    output: z.object({}),
+    // `is_removed` tells a display that an admin has removed it, so it signs out.
+    output: z.object({ is_removed: z.boolean().default(false) }),
   },
 } satisfies Record<string, Contract>;
