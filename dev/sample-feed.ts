@@ -1,8 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
 
-import { generateRssFeed } from 'feedsmith';
-
 import { MINUTE_MS } from '@/domain/unit-time';
 
 import { LOOPBACK_HOST } from './emulators/addresses';
@@ -22,14 +20,11 @@ export const SAMPLE_HEADLINES = [
 const HEADLINE_INTERVAL_MS = 25 * MINUTE_MS;
 
 function buildSampleFeedXml(nowMs: number): string {
-  return generateRssFeed({
-    title: SAMPLE_FEED_SOURCE,
-    description: 'Invented headlines for development and tests',
-    items: SAMPLE_HEADLINES.map((title, index) => ({
-      title,
-      pubDate: new Date(nowMs - (index + 1) * HEADLINE_INTERVAL_MS),
-    })),
+  const items = SAMPLE_HEADLINES.map((title, index) => {
+    const publishedAt = new Date(nowMs - (index + 1) * HEADLINE_INTERVAL_MS);
+    return `<item><title>${title}</title><pubDate>${publishedAt.toUTCString()}</pubDate></item>`;
   });
+  return `<rss version="2.0"><channel><title>${SAMPLE_FEED_SOURCE}</title>${items.join('')}</channel></rss>`;
 }
 
 /** Serves the sample feed at `/feed.xml` on the loopback interface. Rejects if `port` is in use. */
