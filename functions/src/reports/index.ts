@@ -1,1 +1,1 @@
-export {};
+export { getReport } from './get-report';
