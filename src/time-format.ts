@@ -20,6 +20,10 @@ const MOMENT_LOCALES: Record<Language, string> = {
 // Importing a locale makes it moment's default.
 moment.locale('en');
 
+export function getLocalMoment(timeMs: number, timezone: string, language: Language): moment.Moment {
+  return moment.tz(timeMs, timezone).locale(MOMENT_LOCALES[language]);
+}
+
 /** Formats as "10:42". */
 export function formatClockTime(timeMs: number, timezone: string): string {
   return moment.tz(timeMs, timezone).format('HH:mm');
@@ -27,7 +31,7 @@ export function formatClockTime(timeMs: number, timezone: string): string {
 
 /** Formats as "Tue 12 Jan". */
 export function formatShortDate(timeMs: number, timezone: string, language: Language): string {
-  return moment.tz(timeMs, timezone).locale(MOMENT_LOCALES[language]).format('ddd D MMM');
+  return getLocalMoment(timeMs, timezone, language).format('ddd D MMM');
 }
 
 /** Formats as "3 hours ago". A time after `nowMs` counts as `nowMs`. */

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
+import path from 'node:path';
 
 export interface BackgroundProcessOptions {
   command: string;
@@ -32,6 +33,7 @@ export function startBackgroundProcess(options: BackgroundProcessOptions): Promi
     await exit;
   });
 
+  fs.mkdirSync(path.dirname(logPath), { recursive: true });
   const log = fs.createWriteStream(logPath);
   return new Promise((resolve, reject) => {
     const rejectWith = (problem: string) => reject(new Error(`${command} ${problem}. See ${logPath}`));

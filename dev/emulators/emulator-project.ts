@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { SAMPLE_FEED_SOURCE } from '../sample-feed';
 import { FUNCTIONS_REGION, LOOPBACK_HOST, type Ports } from './addresses';
 import { getRuntimeDirectory, ROOT_DIRECTORY } from './paths';
 
@@ -45,6 +46,7 @@ function buildFunctionsEnv(ports: Ports): string {
     WARM_INSTANCE_COUNT: 0,
     ORGANISATION_CREATOR_EMAILS: '*',
     NEWS_FEED_URL: `http://${LOOPBACK_HOST}:${ports.sampleFeed}/feed.xml`,
+    NEWS_FEED_SOURCE: SAMPLE_FEED_SOURCE,
     VOICES_DIRECTORY: getVoicesDirectory(ports),
   };
   return Object.entries(variables)

@@ -60,8 +60,8 @@ export function TabBar({ state, navigation, insets, isSidebar }: BottomTabBarPro
       isSidebar={isSidebar}
       onPress={() => {
         // A nested stack listens to `tabPress` and returns to its first screen.
-        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-        if (index !== state.index) navigation.navigate(route.name);
+        const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        if (index !== state.index && !event.defaultPrevented) navigation.navigate(route.name);
       }}
     />
   ));
