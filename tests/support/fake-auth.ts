@@ -1,3 +1,5 @@
+import { AppError } from '@/domain/app-error';
+
 /** An AuthService whose account the test sets with `setAccount`. */
 export function createFakeAuth(initialAccount) {
   const listeners = new Set();
@@ -8,6 +10,11 @@ export function createFakeAuth(initialAccount) {
     for (const listener of listeners) listener(account);
   }
 
+  async function requireAccount() {
+    if (!account) throw new AppError('session_expired', 'The fake auth service has no account');
+    return account;
+  }
+
   return {
     watchAccount(listener) {
       listeners.add(listener);
@@ -16,8 +23,13 @@ export function createFakeAuth(initialAccount) {
     },
     signInWithPassword: jest.fn(async () => {}),
     signInWithToken: jest.fn(async () => {}),
+    createAccount: jest.fn(async (email) => setAccount({ uid: 'new-user', email, isEmailVerified: false })),
     signOut: jest.fn(async () => setAccount(null)),
     getIdToken: jest.fn(async () => (account ? 'id-token' : null)),
+    refreshIdToken: jest.fn(async () => void (await requireAccount())),
+    reloadAccount: jest.fn(requireAccount),
+    sendVerificationEmail: jest.fn(async () => {}),
+    sendPasswordResetEmail: jest.fn(async () => {}),
     setAccount,
   };
 }
