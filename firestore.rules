@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Cloud Functions write every shared document. A client writes only its own staffPreferences.
-// A collection without a rule (deviceCodes, rateLimits) is closed to all clients.
+// A collection without a rule (deviceCodes, displayRemovals, rateLimits) is closed to all clients.
 service cloud.firestore {
   match /databases/{database}/documents {
     function getStaffUser() {

@@ -99,6 +99,8 @@ export const documentSchemas = {
     needs_assistance: z.boolean().default(false),
     previous_ticket_id: optionalTextSchema,
     last_request_id: optionalTextSchema,
+    // The values of `last_request_id` before the current one, oldest first, so a late retry is still recognized.
+    earlier_request_ids: z.array(z.string()).default([]),
   }),
   callEvents: z.object({
     ...unitFields,

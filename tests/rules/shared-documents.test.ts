@@ -27,6 +27,7 @@ const DOCUMENTS = [
   ['displayHeartbeats/device', {}, OPERATORS],
   ['deviceCodes/code', {}, []],
   ['rateLimits/counter', {}, []],
+  ['displayRemovals/device', {}, []],
 ];
 
 const { listAllowedCallers } = setUpRulesEnvironment(
