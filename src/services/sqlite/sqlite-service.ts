@@ -1,32 +1,14 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-export type SqlValue = string | number | null;
+import { createSerialSqlite, type SqliteService } from './serial-sqlite';
 
-/** The part of expo-sqlite's asynchronous API that the app uses. */
-export interface SqlDatabase {
-  execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
-  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
-}
-
-export interface SqliteService {
-  /** Returns the shared connection to the display's cache database. */
-  openDatabase(): Promise<SqlDatabase>;
-  /** Closes the connection and deletes the file. */
-  deleteDatabase(): Promise<void>;
-}
+export type { SqliteService };
 
 const DATABASE_NAME = 'display-cache.db';
 
 export function createSqliteService(): SqliteService {
-  let connection: Promise<SQLiteDatabase> | null = null;
-  return {
-    openDatabase: () => (connection ??= openDatabaseAsync(DATABASE_NAME)),
-    async deleteDatabase() {
-      const database = await (connection ?? openDatabaseAsync(DATABASE_NAME));
-      connection = null;
-      await database.closeAsync();
-      await deleteDatabaseAsync(DATABASE_NAME);
-    },
-  };
+  return createSerialSqlite({
+    openFile: () => openDatabaseAsync(DATABASE_NAME),
+    deleteFile: () => deleteDatabaseAsync(DATABASE_NAME),
+  });
 }
