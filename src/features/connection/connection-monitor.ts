@@ -1,5 +1,6 @@
 import { getErrorReason } from '@/domain/app-error';
 import type { QueueState } from '@/domain/documents';
+import { getSessionStore } from '@/features/auth/session-store';
 import type { Services } from '@/services/services';
 
 import { createListenerGroup, type ListenerGroup } from './listener-group';
@@ -74,6 +75,7 @@ export function startConnectionMonitor(services: Services, unitId: string, handl
     clearStallTimer();
     scheduleCheck(retryDelayMs ?? OFFLINE_DELAY_MS);
     setStatus(retryDelayMs === undefined || !hasStartedListeners || status === 'offline' ? 'offline' : 'reconnecting');
+    getSessionStore(services).verifySession();
 
     if (getErrorReason(error) === 'permission_denied') {
       // The server is reachable, so a stalled session listener can now learn that its StaffUser is gone.

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { HEARTBEAT_INTERVAL_MS } from '@/domain/display-heartbeat';
 import type { UnitScope } from '@/domain/query';
+import { getSessionStore } from '@/features/auth/session-store';
 import { readStoredValue, writeStoredValue } from '@/services/key-value-storage';
 import type { Services } from '@/services/services';
 
@@ -17,7 +18,10 @@ function getDeviceId({ storage, device }: Services, orgId: string): string {
   return id;
 }
 
-/** Tells staff that this display is up: at each `sendHeartbeat`, then every minute until `stop`. */
+/**
+ * Tells staff that this display is up: at each `sendHeartbeat`, then every minute until `stop`.
+ * Signs out if an admin has removed the display.
+ */
 export function createHeartbeat(services: Services, { orgId, unitId }: UnitScope, hasAudio: () => boolean) {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -26,7 +30,8 @@ export function createHeartbeat(services: Services, { orgId, unitId }: UnitScope
     timer = setTimeout(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     try {
       const input = { device_id: getDeviceId(services, orgId), unit_id: unitId, has_audio: hasAudio() };
-      await services.functions.callFunction('recordDisplayHeartbeat', input);
+      const { is_removed: isRemoved } = await services.functions.callFunction('recordDisplayHeartbeat', input);
+      if (isRemoved) await getSessionStore(services).signOut();
     } catch {
       // Calls do not depend on Cloud Functions, and staff see a missed heartbeat as "last seen".
     }
