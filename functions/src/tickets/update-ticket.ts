@@ -11,10 +11,12 @@ import {
 
 import { defineCallable } from '../shared/define-callable';
 import { commitQueueChange, getUnitScope } from './commit-queue-change';
-import type { QueueChange } from './queue-change';
+import type { DocumentKey, QueueChange } from './queue-change';
 import { buildTicketResult, readActiveServicePoint, readUnitDocument, requireStatus } from './ticket-checks';
 
 type UpdateInput = ParsedCallableInput<'updateTicket'>;
+
+const MAX_EARLIER_REQUEST_COUNT = 20;
 
 /** Writes the fields that `buildFields` returns, unless the ticket has already recorded `input.request_id`. */
 function commitTicketUpdate(
@@ -22,17 +24,19 @@ function commitTicketUpdate(
   caller: StaffUser,
   buildFields: (change: QueueChange, ticket: Ticket) => Promise<Partial<Ticket>>,
 ) {
-  return commitQueueChange(
-    getUnitScope(input, caller),
-    { documents: [['tickets', input.ticket_id]] },
-    async (change) => {
-      const ticket = await readUnitDocument(change, 'tickets', input.ticket_id);
-      if (ticket.last_request_id !== input.request_id) {
-        change.updateTicket(ticket, { ...(await buildFields(change, ticket)), last_request_id: input.request_id });
-      }
-      return buildTicketResult(ticket);
-    },
-  );
+  const documents: DocumentKey[] = [['tickets', input.ticket_id]];
+  return commitQueueChange(getUnitScope(input, caller), { documents }, async (change) => {
+    const ticket = await readUnitDocument(change, 'tickets', input.ticket_id);
+    const requestIds = [...ticket.earlier_request_ids, ticket.last_request_id].filter((id) => id !== null);
+    if (requestIds.includes(input.request_id)) return buildTicketResult(ticket);
+
+    change.updateTicket(ticket, {
+      ...(await buildFields(change, ticket)),
+      last_request_id: input.request_id,
+      earlier_request_ids: requestIds.slice(-MAX_EARLIER_REQUEST_COUNT),
+    });
+    return buildTicketResult(ticket);
+  });
 }
 
 export const updateTicketStatus = defineCallable('updateTicketStatus', (input, caller) =>
