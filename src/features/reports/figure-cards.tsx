@@ -22,7 +22,13 @@ export function FigureCards({ figures }: { figures: Figures }) {
   return (
     <View style={styles.grid}>
       {cards.map(({ label, value }) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={[styles.card, { flexBasis }]}>
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.card, { flexBasis }]}
+        >
           <AppText variant="title">{value}</AppText>
           <AppText variant="caption">{label}</AppText>
         </View>

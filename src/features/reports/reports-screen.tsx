@@ -66,7 +66,12 @@ export function ReportsScreen() {
     >
       {(unit) => (
         <>
-          <SegmentedControl label={t('reports.period')} options={periodOptions} value={dayCount} onChange={setDayCount} />
+          <SegmentedControl
+            label={t('reports.period')}
+            options={periodOptions}
+            value={dayCount}
+            onChange={setDayCount}
+          />
           <ReportContent unit={unit} dayCount={dayCount} />
         </>
       )}
