@@ -1,5 +1,7 @@
 import { AppError } from '@/domain/app-error';
 import { buildDocument } from '@/domain/documents';
+import { runWithTimeout } from '@/domain/timeout';
+import { HEALTH_CHECK_TIMEOUT_MS } from '@/services/firebase/health-check';
 
 const OPERATORS = {
   '==': (value, operand) => value === operand,
@@ -20,6 +22,9 @@ export function createFakeDatabase() {
   const documentsByPath = new Map();
   const listeners = new Set();
   let isOnline = true;
+  let isDroppingPackets = false;
+  let isStalled = false;
+  let getServerNowMs = () => Date.now();
 
   function runQuery({ collection, orgId, filters = [], orderBy = [], limit }) {
     return [...documentsByPath]
@@ -42,7 +47,7 @@ export function createFakeDatabase() {
     const listener = {
       collection,
       observer,
-      sendSnapshot: () => isOnline && listeners.has(listener) && observer.onNext(getValue()),
+      sendSnapshot: () => isOnline && !isStalled && listeners.has(listener) && observer.onNext(getValue()),
     };
     listeners.add(listener);
     void Promise.resolve().then(listener.sendSnapshot);
@@ -72,10 +77,15 @@ export function createFakeDatabase() {
     },
     savePreferences: async (preferences) => void saveDocument('staffPreferences', preferences),
     async checkHealth(unitId) {
+      if (isDroppingPackets) await runWithTimeout(HEALTH_CHECK_TIMEOUT_MS, () => new Promise(() => {}));
       requireOnline();
-      return { serverTimeMs: Date.now(), revision: getDocument('queueStates', unitId)?.revision ?? 0 };
+      return { serverTimeMs: getServerNowMs(), revision: getDocument('queueStates', unitId)?.revision ?? 0 };
     },
-    resetConnection: async () => {},
+    async resetConnection() {
+      if (!isStalled) return;
+      isStalled = false;
+      notifyListeners();
+    },
 
     getDocument,
     saveDocument,
@@ -85,7 +95,22 @@ export function createFakeDatabase() {
     },
     setOnline(value) {
       isOnline = value;
+      isDroppingPackets = false;
       notifyListeners();
+    },
+    /** Goes offline so that health checks time out, and listeners stay stalled after `setOnline(true)`. */
+    dropPackets() {
+      isOnline = false;
+      isDroppingPackets = true;
+      isStalled = true;
+    },
+    /** Silences every listener until `resetConnection`, while health checks still pass. */
+    stallListeners() {
+      isStalled = true;
+    },
+    resendSnapshots: () => notifyListeners(),
+    setServerClock(getNowMs) {
+      getServerNowMs = getNowMs;
     },
     /** Ends each listener of `collection` with `error`. */
     failListeners(collection, error) {

@@ -68,6 +68,25 @@ export function createDatabaseService(
   database: firestore.Firestore,
   checkHealth: DatabaseService['checkHealth'],
 ): DatabaseService {
+  let lastReset = Promise.resolve();
+
+  async function resetNetwork(): Promise<void> {
+    await firestore.disableNetwork(database);
+    await firestore.enableNetwork(database);
+  }
+
+  /** A connection reset rejects the reads in flight, so those are sent again. */
+  async function readFromServer(query: firestore.Query): Promise<firestore.QuerySnapshot> {
+    const precedingReset = lastReset;
+    try {
+      await precedingReset;
+      return await firestore.getDocsFromServer(query);
+    } catch (error) {
+      if (lastReset === precedingReset) throw error;
+      return readFromServer(query);
+    }
+  }
+
   return {
     watchDocument: (collection, id, observer) =>
       firestore.onSnapshot(firestore.doc(database, collection, id), LISTEN_OPTIONS, {
@@ -90,9 +109,7 @@ export function createDatabaseService(
     },
 
     async readQuery(query) {
-      const snapshot = await runFirebaseRequest(() =>
-        firestore.getDocsFromServer(buildFirestoreQuery(database, query)),
-      );
+      const snapshot = await runFirebaseRequest(() => readFromServer(buildFirestoreQuery(database, query)));
       return createSnapshotParser(query.collection)(snapshot);
     },
 
@@ -103,9 +120,10 @@ export function createDatabaseService(
 
     checkHealth,
 
-    async resetConnection() {
-      await firestore.disableNetwork(database);
-      await firestore.enableNetwork(database);
+    resetConnection() {
+      const reset = resetNetwork();
+      lastReset = reset.catch(() => {});
+      return reset;
     },
   };
 }

@@ -12,7 +12,7 @@ export interface HealthCheckResult {
   revision: number;
 }
 
-const HEALTH_CHECK_TIMEOUT_MS = 5_000;
+export const HEALTH_CHECK_TIMEOUT_MS = 5_000;
 
 const batchGetResponseSchema = z.tuple([
   z.object({
