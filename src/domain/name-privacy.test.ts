@@ -1,0 +1,35 @@
+import { capPrivacy, maskName } from './name-privacy';
+
+const NAMES = [
+  ['Maria da Silva Santos', 'Maria da Silva Santos', 'Maria S.'],
+  ['  joão   ávila ', 'joão ávila', 'joão Á.'],
+  ['joão a\u0301vila', 'joão ávila', 'joão Á.'],
+  ['Cher', 'Cher', 'Cher'],
+  ['Santos, Maria', 'Maria Santos', 'Maria S.'],
+  ['Santos,Maria', 'Maria Santos', 'Maria S.'],
+  ['Maria Santos,', 'Maria Santos', 'Maria S.'],
+  ['John Smith, Jr.', 'John Smith, Jr.', 'John S.'],
+  ['Ana (Costa)', 'Ana (Costa)', 'Ana C.'],
+  ['Ana Costa 912345678', 'Ana Costa 912345678', 'Ana C.'],
+  ['حداد، ليلى', 'ليلى حداد', 'ليلى ح.'],
+];
+
+test.each(NAMES)('masks %j as %j in full and %j with an initial', (name, full, initial) => {
+  expect([maskName(name, 'full'), maskName(name, 'initial'), maskName(name, 'code')]).toEqual([full, initial, null]);
+});
+
+test.each(NAMES)('leaves the masked forms of %j unchanged', (_name, full, initial) => {
+  expect([maskName(full, 'full'), maskName(initial, 'initial')]).toEqual([full, initial]);
+});
+
+test.each([null, '', '  ', ',', '-', '\u200b'])('treats %j as no name', (name) => {
+  expect([maskName(name, 'full'), maskName(name, 'initial')]).toEqual([null, null]);
+});
+
+test.each([
+  ['full', 'initial', 'initial'],
+  ['code', 'full', 'code'],
+  ['full', 'full', 'full'],
+])('caps %s by %s to %s', (privacy, maxVisibility, expected) => {
+  expect(capPrivacy(privacy, maxVisibility)).toBe(expected);
+});
