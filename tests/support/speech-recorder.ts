@@ -5,9 +5,14 @@
  */
 export function installSpeechRecorder() {
   const recorder = { utterances: [], mode: 'normal', durationMs: 200 };
+  const voices = ['en-US', 'es-ES', 'pt-BR', 'fr-FR', 'it-IT', 'ar-SA'].map((lang) => ({
+    voiceURI: lang,
+    name: lang,
+    lang,
+  }));
   let current = null;
   const engine = {
-    getVoices: () => [{ voiceURI: 'test-en', name: 'Test', lang: 'en-US', default: true, localService: true }],
+    getVoices: () => voices,
     speak(utterance) {
       const { text, lang: language, volume } = utterance;
       const record = { text, language, volume, startedAtMs: Date.now(), endedAtMs: null };

@@ -24,6 +24,10 @@ const VOICE_LIST_TIMEOUT_MS = Platform.OS === 'web' ? 500 : 3_000;
 /** Android ignores the result of speak() and iOS never reports an error, so a failure can fire no callback. */
 const START_TIMEOUT_MS = 4_000;
 
+function loadVoices(): Promise<Speech.Voice[]> {
+  return runWithTimeout(VOICE_LIST_TIMEOUT_MS, () => Speech.getAvailableVoicesAsync()).catch(() => []);
+}
+
 function buildVoiceOptions(voices: Speech.Voice[], language: Language): Speech.SpeechOptions {
   const voice = selectVoice(voices, language, deviceService.getLanguageTags());
   // Android builds Locale(language) from the whole string, so only `voice` can carry the region.
@@ -75,9 +79,7 @@ export function createSpeechService(): SpeechService {
 
   return {
     async speakText(text, { language, volume, signal }) {
-      if (voices.length === 0) {
-        voices = await runWithTimeout(VOICE_LIST_TIMEOUT_MS, Speech.getAvailableVoicesAsync).catch(() => []);
-      }
+      if (voices.length === 0) voices = await runUntilAborted(signal, loadVoices);
       await speakUtterance(removeSpeechMarkup(text), { ...buildVoiceOptions(voices, language), volume }, signal);
     },
   };
