@@ -1,1 +1,2 @@
-export {};
+export { listVoices } from './list-voices';
+export { neuralSpeech } from './neural-speech';
