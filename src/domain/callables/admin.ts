@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { NAME_PRIVACIES, overlaySecondsSchema, repeatSchema, ROLES } from '../documents';
 import { buildTextSchema, emailSchema, idSchema } from '../input-schemas';
 import { LANGUAGES } from '../languages';
+import { phraseTemplateSchema } from '../phrase-template';
+import { normalizeTicketCode } from '../ticket-code';
 import { isValidTimezone } from '../unit-time';
 import type { Contract } from './contract';
 
@@ -11,14 +13,14 @@ export const NAME_RETENTION_DAYS = [1, 30, 90] as const;
 const MAX_NAME_LENGTH = 60;
 const MAX_SERVICE_POINT_LABEL_LENGTH = 30;
 const MAX_PRIORITY_OFFSET_MINUTES = 240;
-const MAX_CATALOG_ID_LENGTH = 128;
+const MAX_CATALOG_ID_LENGTH = 100;
 
 export const organisationNameSchema = buildTextSchema(MAX_NAME_LENGTH).min(1);
 
 /** Three letters leave five digits of an 8-character ticket code to the daily counter. */
 const codePrefixSchema = z
   .string()
-  .overwrite((prefix) => prefix.replace(/[\s-]/g, '').toUpperCase())
+  .overwrite(normalizeTicketCode)
   .refine((prefix) => /^[A-Z]{0,3}$/.test(prefix), {
     error: 'Expected at most 3 letters from A to Z',
     params: { messageKey: 'management.unit.invalidPrefix' },
@@ -40,7 +42,7 @@ export const servicePointFieldsSchema = z.object({
 
 export const unitSettingsFieldsSchema = z.object({
   call_mode: z.enum(['name', 'code']),
-  phrase_template: buildTextSchema(200),
+  phrase_template: phraseTemplateSchema,
   tts_engine: z.enum(['native', 'neural']),
   voice_id: z.string().max(MAX_CATALOG_ID_LENGTH),
   language: z.enum(LANGUAGES),

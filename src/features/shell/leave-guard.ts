@@ -1,0 +1,19 @@
+import { memoizeByServices } from '@/services/services-context';
+import type { Unsubscribe } from '@/services/unsubscribe';
+
+/** Asks the user, and calls `leave` if they agree. */
+type LeaveHandler = (leave: () => void) => void;
+
+/** Lets a screen with unsaved edits ask before a tab change, which removes no route and so emits no `beforeRemove`. */
+export const getLeaveGuard = memoizeByServices(() => {
+  let handler: LeaveHandler | null = null;
+  return {
+    setLeaveHandler(nextHandler: LeaveHandler): Unsubscribe {
+      handler = nextHandler;
+      return () => {
+        if (handler === nextHandler) handler = null;
+      };
+    },
+    requestLeave: (leave: () => void) => (handler ? handler(leave) : leave()),
+  };
+});
