@@ -1,1 +1,1 @@
-export { SplashScreen as default } from '@/features/shell/splash-screen';
+export { QueueScreen as default } from '@/features/queue/queue-screen';

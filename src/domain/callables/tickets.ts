@@ -4,8 +4,6 @@ import { buildTextSchema, idSchema } from '../input-schemas';
 import { MAX_CODE_LENGTH, normalizeTicketCode } from '../ticket-code';
 import type { Contract } from './contract';
 
-export const MAX_NOTICE_LENGTH = 150;
-
 /** Empty stands for no name. */
 export const customerNameSchema = buildTextSchema(100);
 
@@ -19,7 +17,7 @@ export const ticketCodeSchema = z
   });
 
 /** Empty clears the notice. */
-export const noticeTextSchema = buildTextSchema(MAX_NOTICE_LENGTH);
+export const noticeTextSchema = buildTextSchema(150);
 
 const queueRequestSchema = z.object({ request_id: z.uuid(), unit_id: idSchema });
 const ticketRequestSchema = queueRequestSchema.extend({ ticket_id: idSchema });

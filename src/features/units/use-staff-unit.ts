@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { ServicePoint, StaffPreferences, Unit } from '@/domain/documents';
+import type { StaffPreferences, Unit } from '@/domain/documents';
 import { buildUnitQuery } from '@/domain/query';
 import { compareLabels } from '@/domain/text';
 import { useStaffUser } from '@/features/auth/use-session';
@@ -67,11 +67,19 @@ export function useStaffUnit() {
  * would send customers to the wrong room.
  */
 export function useStaffServicePoint(unit: Unit) {
+  const store = getStaffSelectionStore(useServices());
   const { selection, saveSelection } = useStaffSelection();
   const { data, error, retry } = useLiveQuery(buildUnitQuery('servicePoints', { orgId: unit.org_id, unitId: unit.id }));
   const servicePoints = data && [...data].sort((first, second) => compareLabels(first.label, second.label));
-  const chosen: ServicePoint | undefined =
+  const chosen =
     servicePoints?.find(({ id }) => id === selection?.service_point_id) ?? servicePoints?.find(({ active }) => active);
+
+  // Stores the default, so that a service point added later cannot replace it.
+  useEffect(() => {
+    if (!selection || !chosen || chosen.id === selection.service_point_id) return;
+    store.setState({ selection: { ...selection, unit_id: chosen.unit_id, service_point_id: chosen.id } });
+  }, [store, selection, chosen]);
+
   return {
     servicePoints,
     servicePoint: chosen?.active ? chosen : undefined,

@@ -1,0 +1,121 @@
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View, type FlatList } from 'react-native';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/state-views';
+import { useWindowClass } from '@/components/use-window-class';
+import type { Ticket } from '@/domain/documents';
+import { findNextTicket } from '@/domain/ticket-rules';
+import { searchTickets } from '@/domain/ticket-search';
+import { useServerNow } from '@/features/connection/server-clock';
+import { useLocale } from '@/i18n';
+import { colors, radii, spacing } from '@/theme';
+
+import { CurrentTicketCard } from './current-ticket-card';
+import { QueueAlerts } from './queue-alerts';
+import { isOwnTicket, type QueueView } from './queue-view';
+import { QueueSheet, type OpenSheet } from './sheets/queue-sheet';
+import { OtherRoomsList, WaitingList } from './ticket-lists';
+import { useTicketActions, type TicketActions } from './use-ticket-actions';
+
+const CLOCK_INTERVAL_MS = 15_000;
+
+function ActionBar({ view, actions }: { view: QueueView; actions: TicketActions }) {
+  const { t } = useLocale();
+  const nextTicket = view.servicePoint && findNextTicket(view.waitingTickets, view.servicePoint.id);
+  const needsServicePoint = !view.servicePoint && view.servicePoints.some(({ active }) => active);
+  const callLabel = nextTicket ? t('queue.bar.callNextCode', { code: nextTicket.code }) : t('queue.bar.callNext');
+  return (
+    <View style={styles.actionBar}>
+      <Button
+        label={t('queue.bar.ticket')}
+        variant="outline"
+        icon="add"
+        onPress={() => actions.openSheet({ type: 'newTicket' })}
+      />
+      <Button
+        label={needsServicePoint ? t('queue.room.choose') : callLabel}
+        icon="megaphone"
+        disabled={!nextTicket && !needsServicePoint}
+        isBusy={actions.isCallingNext}
+        style={styles.fill}
+        onPress={actions.callNextTicket}
+      />
+    </View>
+  );
+}
+
+/** One scrolling column on a phone. On a wider window the current tickets and the waiting list are two panes. */
+export function QueueBoard({ view }: { view: QueueView }) {
+  const { t } = useLocale();
+  const isPhone = useWindowClass() === 'phone';
+  const nowMs = useServerNow(CLOCK_INTERVAL_MS);
+  const listRef = useRef<FlatList<Ticket>>(null);
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  // Null while the search field is closed.
+  const [searchQuery, setSearchQuery] = useState<string | null>(null);
+  const actions = useTicketActions(view, setOpenSheet, () => {
+    setSearchQuery(null);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  });
+
+  const listProps = { view, actions, nowMs };
+  const ownTickets = view.currentTickets.filter((ticket) => isOwnTicket(view, ticket));
+  const otherTickets = view.currentTickets.filter((ticket) => !isOwnTicket(view, ticket));
+  const currentSection = (
+    <>
+      <QueueAlerts view={view} nowMs={nowMs} onOpenSheet={setOpenSheet} />
+      {ownTickets.map((ticket) => (
+        <CurrentTicketCard key={ticket.id} ticket={ticket} view={view} actions={actions} />
+      ))}
+    </>
+  );
+  const waitingListProps = { ...listProps, listRef, searchQuery, onSearchQueryChange: setSearchQuery };
+
+  return (
+    <>
+      {isPhone ? (
+        <>
+          <WaitingList
+            {...waitingListProps}
+            header={searchQuery === null && <View style={styles.stack}>{currentSection}</View>}
+            footer={<OtherRoomsList {...listProps} tickets={searchTickets(otherTickets, searchQuery ?? '')} />}
+          />
+          <ActionBar view={view} actions={actions} />
+        </>
+      ) : (
+        <View style={styles.panes}>
+          <View style={styles.fill}>
+            <ScrollView contentContainerStyle={styles.stack}>
+              {currentSection}
+              {ownTickets.length === 0 && view.servicePoint && (
+                <View style={styles.idleCard}>
+                  <EmptyState
+                    icon="megaphone-outline"
+                    title={t('queue.current.idleTitle', { room: view.servicePoint.label })}
+                    message={t('queue.current.idleMessage')}
+                  />
+                </View>
+              )}
+              <OtherRoomsList {...listProps} tickets={otherTickets} />
+            </ScrollView>
+            <ActionBar view={view} actions={actions} />
+          </View>
+          <View style={[styles.fill, styles.waitingPane]}>
+            <WaitingList {...waitingListProps} />
+          </View>
+        </View>
+      )}
+      {openSheet && <QueueSheet sheet={openSheet} view={view} actions={actions} onClose={() => setOpenSheet(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stack: { gap: spacing.md },
+  panes: { flex: 1, flexDirection: 'row', gap: spacing.xl },
+  waitingPane: { paddingBottom: spacing.md },
+  idleCard: { borderRadius: radii.card, backgroundColor: colors.surface },
+  actionBar: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
+});

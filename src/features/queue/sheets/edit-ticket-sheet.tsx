@@ -1,0 +1,58 @@
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { useToast } from '@/components/toast';
+import { useSchemaForm } from '@/components/use-schema-form';
+import type { Ticket } from '@/domain/documents';
+import { useLocale } from '@/i18n';
+
+import type { QueueView } from '../queue-view';
+import { useQueueAction } from '../use-queue-action';
+import { DraftSheet } from './draft-sheet';
+import { CustomerNameField, TicketOptionFields, ticketFormSchema, type TicketFormValues } from './ticket-form';
+
+/** Only the changed fields are sent, so that the save keeps what another operator has changed meanwhile. */
+function pickChangedValues(values: TicketFormValues, initialValues: TicketFormValues): Partial<TicketFormValues> {
+  const entries = Object.entries(values);
+  return Object.fromEntries(
+    entries.filter(([field, value]) => value !== initialValues[field as keyof TicketFormValues]),
+  );
+}
+
+export function EditTicketSheet({ ticket, view, onClose }: { ticket: Ticket; view: QueueView; onClose: () => void }) {
+  const { t } = useLocale();
+  const showToast = useToast();
+  const updateTicket = useQueueAction('updateTicket');
+  const initialValues: TicketFormValues = {
+    customer_name: ticket.customer_name ?? '',
+    // The code cannot be edited.
+    code: '',
+    is_priority: ticket.is_priority,
+    needs_assistance: ticket.needs_assistance,
+    service_point_id: ticket.service_point_id,
+  };
+  const { control, handleSubmit, formState } = useSchemaForm(ticketFormSchema, initialValues);
+
+  function handleSuccess(): void {
+    onClose();
+    showToast({ tone: 'success', message: t('common.saved') });
+  }
+  const submitForm = handleSubmit((values) =>
+    updateTicket.run(
+      { ...pickChangedValues(values, initialValues), unit_id: ticket.unit_id, ticket_id: ticket.id },
+      { onSuccess: handleSuccess },
+    ),
+  );
+
+  return (
+    <DraftSheet
+      title={t('queue.form.editTitle', { code: ticket.code })}
+      hasUnsavedText={formState.isDirty}
+      onClose={onClose}
+    >
+      <CustomerNameField control={control} onSubmit={submitForm} />
+      <TicketOptionFields control={control} view={view} isWaiting={ticket.status === 'waiting'} />
+      <ErrorBanner error={updateTicket.error} />
+      <Button label={t('common.save')} isBusy={updateTicket.isPending} onPress={submitForm} />
+    </DraftSheet>
+  );
+}

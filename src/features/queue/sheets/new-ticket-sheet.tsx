@@ -1,0 +1,130 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { FormTextField } from '@/components/form-text-field';
+import { useSchemaForm } from '@/components/use-schema-form';
+import { getErrorReason } from '@/domain/app-error';
+import { getNextAutomaticCode } from '@/domain/ticket-code';
+import { getLocalDate, MINUTE_MS } from '@/domain/unit-time';
+import { useServerNow } from '@/features/connection/server-clock';
+import { getErrorMessage, useLocale } from '@/i18n';
+import { useLiveDocument } from '@/services/hooks/use-live-data';
+import { spacing } from '@/theme';
+
+import type { QueueView } from '../queue-view';
+import { useQueueAction } from '../use-queue-action';
+import { DraftSheet } from './draft-sheet';
+import { CustomerNameField, TicketOptionFields, ticketFormSchema, type TicketFormValues } from './ticket-form';
+
+const EMPTY_VALUES: TicketFormValues = {
+  customer_name: '',
+  code: '',
+  is_priority: false,
+  needs_assistance: false,
+  service_point_id: null,
+};
+
+/** Up to this length a code fits a narrow phone at the large size. */
+const MAX_LARGE_CODE_LENGTH = 3;
+
+/** Returns the code that the server would assign now, or undefined while `queueStates` is loading. */
+function useAutomaticCode({ unit, settings, waitingTickets, currentTickets }: QueueView): string | undefined {
+  const state = useLiveDocument('queueStates', unit.id).data;
+  const localDate = getLocalDate(useServerNow(MINUTE_MS), unit.timezone);
+  if (!state) return undefined;
+  const openCodes = new Set([...waitingTickets, ...currentTickets].map((ticket) => ticket.code));
+  return getNextAutomaticCode({ prefix: settings.code_prefix, state, localDate, openCodes }).code;
+}
+
+function AddedTicket({ code, customerName }: { code: string; customerName: string }) {
+  const { t } = useLocale();
+  return (
+    <View accessible role="alert" style={styles.addedTicket}>
+      <AppText
+        variant="hero"
+        color="accent"
+        isCentered
+        adjustsFontSizeToFit
+        numberOfLines={1}
+        style={code.length <= MAX_LARGE_CODE_LENGTH ? styles.shortCode : styles.longCode}
+      >
+        {code}
+      </AppText>
+      {customerName !== '' && (
+        <AppText variant="heading" isCentered>
+          {customerName}
+        </AppText>
+      )}
+      <AppText color="textSecondary" isCentered>
+        {t('queue.form.addedHint')}
+      </AppText>
+    </View>
+  );
+}
+
+export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: () => void }) {
+  const { t } = useLocale();
+  const createTicket = useQueueAction('createTicket');
+  const automaticCode = useAutomaticCode(view);
+  const { control, handleSubmit, formState, setError, reset } = useSchemaForm(ticketFormSchema, EMPTY_VALUES);
+  const [added, setAdded] = useState<{ code: string; customerName: string } | null>(null);
+  const isCodeError = (error: unknown) => getErrorReason(error) === 'duplicate_code';
+
+  const submitForm = handleSubmit((values) =>
+    createTicket.run(
+      { ...values, unit_id: view.unit.id },
+      {
+        onSuccess({ code }) {
+          setAdded({ code, customerName: values.customer_name });
+          reset();
+        },
+        onError(error) {
+          if (isCodeError(error)) setError('code', { message: getErrorMessage(error, t) }, { shouldFocus: true });
+        },
+      },
+    ),
+  );
+
+  return (
+    <DraftSheet
+      title={t(added ? 'queue.form.addedTitle' : 'queue.form.newTitle')}
+      hasUnsavedText={formState.isDirty}
+      onClose={onClose}
+    >
+      {added ? (
+        <>
+          <AddedTicket {...added} />
+          <Button label={t('queue.form.addAnother')} variant="outline" icon="add" onPress={() => setAdded(null)} />
+          <Button label={t('common.done')} isBusy={createTicket.isPending} onPress={onClose} />
+        </>
+      ) : (
+        <>
+          <CustomerNameField control={control} onSubmit={submitForm} />
+          <FormTextField
+            control={control}
+            name="code"
+            label={t('queue.form.code')}
+            placeholder={automaticCode && t('queue.form.automaticCode', { code: automaticCode })}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
+            onSubmitEditing={() => submitForm()}
+          />
+          <TicketOptionFields control={control} view={view} isWaiting />
+          {!isCodeError(createTicket.error) && <ErrorBanner error={createTicket.error} />}
+          <Button label={t('queue.form.add')} isBusy={createTicket.isPending} onPress={submitForm} />
+        </>
+      )}
+    </DraftSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  addedTicket: { gap: spacing.sm, paddingVertical: spacing.lg },
+  shortCode: { fontSize: 104, lineHeight: 120 },
+  longCode: { fontSize: 56, lineHeight: 72 },
+});
