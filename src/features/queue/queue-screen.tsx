@@ -44,8 +44,8 @@ function HeaderControls({ unit }: { unit: Unit }) {
   );
 }
 
-function compareLatestCallFirst(first: Ticket, second: Ticket): number {
-  // By the first call, so that a recall does not move a card away from the operator's finger.
+function compareCallOrder(first: Ticket, second: Ticket): number {
+  // Newest first, by the first call, so that a recall does not move a card away from the operator's finger.
   return (second.called_at ?? 0) - (first.called_at ?? 0);
 }
 
@@ -69,7 +69,7 @@ function QueueContent({ unit }: { unit: Unit }) {
     unit,
     settings: settings.data,
     waitingTickets: waiting.data,
-    currentTickets: [...current.data].sort(compareLatestCallFirst),
+    currentTickets: [...current.data].sort(compareCallOrder),
     servicePoints,
     servicePoint,
   };

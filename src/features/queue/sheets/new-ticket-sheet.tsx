@@ -98,7 +98,8 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
         <>
           <AddedTicket {...added} />
           <Button label={t('queue.form.addAnother')} variant="outline" icon="add" onPress={() => setAdded(null)} />
-          <Button label={t('common.done')} isBusy={createTicket.isPending} onPress={onClose} />
+          {/* It replaces the submit button, so a double tap would close the sheet before the code is read. */}
+          <Button label={t('common.done')} disabled={createTicket.isPending} onPress={onClose} />
         </>
       ) : (
         <>
