@@ -18,6 +18,8 @@ export interface DeviceService {
   keepScreenAwake(): () => void;
   /** Reports that the network came back or that the app returned to the foreground. */
   subscribeToResume(listener: () => void): Unsubscribe;
+  /** Makes a browser ask before it reloads or closes the page, until the returned function is called. */
+  preventUnload(): Unsubscribe;
 }
 
 // By default NetInfo polls a Google endpoint for reachability. Only the link state is used here.
@@ -61,4 +63,5 @@ export const deviceService: DeviceService = {
   playHaptic: (feedback) => void startHaptic(feedback).catch(ignoreUnsupported),
   keepScreenAwake,
   subscribeToResume,
+  preventUnload: () => () => {},
 };

@@ -6,7 +6,10 @@ import { Icon } from '@/components/icon';
 import { LogoMark } from '@/components/logo-mark';
 import { Touchable } from '@/components/touchable';
 import { useLocale } from '@/i18n';
+import { useServices } from '@/services/services-context';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+
+import { getLeaveGuard } from './leave-guard';
 
 const TAB_ICONS = {
   queue: 'people',
@@ -52,17 +55,21 @@ function TabButton({ name, isSelected, isSidebar, onPress }: TabButtonProps) {
 
 export function TabBar({ state, navigation, insets, isSidebar }: BottomTabBarProps & { isSidebar: boolean }) {
   const { t } = useLocale();
+  const leaveGuard = getLeaveGuard(useServices());
+
+  function selectTab(route: { key: string; name: string }, isSelected: boolean): void {
+    // A nested stack listens to `tabPress` and returns to its first screen.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(route.name);
+  }
+
   const tabs = state.routes.map((route, index) => (
     <TabButton
       key={route.key}
       name={route.name as TabName}
       isSelected={index === state.index}
       isSidebar={isSidebar}
-      onPress={() => {
-        // A nested stack listens to `tabPress` and returns to its first screen.
-        const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-        if (index !== state.index && !event.defaultPrevented) navigation.navigate(route.name);
-      }}
+      onPress={() => leaveGuard.requestLeave(() => selectTab(route, index === state.index))}
     />
   ));
 

@@ -8,6 +8,12 @@ import { createBrowserAudioService } from '../speech/browser-audio-service';
 import { createSpeechService } from '../speech/speech-service';
 import { createSqliteService } from '../sqlite/sqlite-service';
 
+function preventUnload(): () => void {
+  const askBeforeUnload = (event: Event) => event.preventDefault();
+  window.addEventListener('beforeunload', askBeforeUnload);
+  return () => window.removeEventListener('beforeunload', askBeforeUnload);
+}
+
 export function createBrowserPlatform(): AppPlatform {
   return {
     services: {
@@ -17,7 +23,7 @@ export function createBrowserPlatform(): AppPlatform {
       speech: createSpeechService(),
       audio: createBrowserAudioService(),
       remoteControl: absentRemoteControl,
-      device: deviceService,
+      device: { ...deviceService, preventUnload },
       fileExport: browserFileExport,
     },
     authPersistence: browserLocalPersistence,
