@@ -4,7 +4,10 @@ import { tvCanvas } from '@/theme';
 
 /** Android TV reports 960×540. Below that scale, 26 px canvas text would be unreadable in the hand. */
 const MIN_SCALE = 0.5;
-const COMPACT_SCALE = 0.55;
+const MIN_COMPACT_SCALE = 0.55;
+const MAX_COMPACT_SCALE = 1;
+/** The canvas pixels across a compact window's shorter side, between the two scale limits. */
+const COMPACT_CANVAS_SIZE = 1200;
 
 export interface TvCanvas {
   /** Window points per canvas pixel. */
@@ -17,7 +20,8 @@ export function useTvCanvas(): TvCanvas {
   const { width, height } = useWindowDimensions();
   const scale = Math.min(width / tvCanvas.width, height / tvCanvas.height);
   if (scale >= MIN_SCALE && width > height) return { scale, isCompact: false };
-  return { scale: COMPACT_SCALE, isCompact: true };
+  const compactScale = Math.min(width, height) / COMPACT_CANVAS_SIZE;
+  return { scale: Math.min(Math.max(compactScale, MIN_COMPACT_SCALE), MAX_COMPACT_SCALE), isCompact: true };
 }
 
 const UNITLESS_PROPERTIES = new Set(['flex', 'flexGrow', 'flexShrink', 'opacity', 'zIndex', 'aspectRatio']);

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLocale } from '@/i18n';
 import { colors, tvCanvas } from '@/theme';
 
 import { LogoMark } from '../logo-mark';
 import { createTvStyles, useTvCanvas } from './tv-canvas';
+import { TvIconButton } from './tv-icon-button';
 import { TvText } from './tv-text';
 
 /** Returns the margins that a TV may crop: 5% a side, or the safe-area inset where that is larger. */
@@ -19,19 +21,39 @@ export function useOverscan(): { horizontal: number; vertical: number } {
   };
 }
 
+/** Below this content width, such as on an upright phone, rows of text take two lines. */
+const MIN_WIDE_CONTENT_WIDTH = 900;
+
+/** Returns the size of the area inside the overscan margins, in canvas pixels. */
+export function useContentSize(): { width: number; height: number; isNarrow: boolean } {
+  const window = useWindowDimensions();
+  const { horizontal, vertical } = useOverscan();
+  const { scale } = useTvCanvas();
+  const width = (window.width - 2 * horizontal) / scale;
+  return { width, height: (window.height - 2 * vertical) / scale, isNarrow: width < MIN_WIDE_CONTENT_WIDTH };
+}
+
 export function TvScreen({ children }: { children: ReactNode }) {
   const { horizontal, vertical } = useOverscan();
   const styles = useStyles();
   return <View style={[styles.screen, { paddingHorizontal: horizontal, paddingVertical: vertical }]}>{children}</View>;
 }
 
+interface TvHeaderProps {
+  title: string;
+  /** Replaces the logo with a back button. */
+  onBack?: () => void;
+  children?: ReactNode;
+}
+
 /** The logo and a title, with `children` at the end. */
-export function TvHeader({ title, children }: { title: string; children?: ReactNode }) {
+export function TvHeader({ title, onBack, children }: TvHeaderProps) {
+  const { t } = useLocale();
   const styles = useStyles();
   const { scale } = useTvCanvas();
   return (
     <View style={styles.header}>
-      <LogoMark size={64 * scale} />
+      {onBack ? <TvIconButton icon="chevron-back" label={t('common.back')} onPress={onBack} /> : <LogoMark size={64 * scale} />}
       <TvText role="heading" size={46} weight="extrabold" numberOfLines={1} style={styles.title}>
         {title}
       </TvText>
