@@ -1,1 +1,10 @@
-export { SplashScreen as default } from '@/features/shell/splash-screen';
+import { StaffUserBoundary } from '@/features/auth/staff-user-boundary';
+import { UnitPickerScreen } from '@/features/units/unit-picker-screen';
+
+export default function UnitsRoute() {
+  return (
+    <StaffUserBoundary>
+      <UnitPickerScreen />
+    </StaffUserBoundary>
+  );
+}

@@ -53,7 +53,11 @@ export function TvHeader({ title, onBack, children }: TvHeaderProps) {
   const { scale } = useTvCanvas();
   return (
     <View style={styles.header}>
-      {onBack ? <TvIconButton icon="chevron-back" label={t('common.back')} onPress={onBack} /> : <LogoMark size={64 * scale} />}
+      {onBack ? (
+        <TvIconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
+      ) : (
+        <LogoMark size={64 * scale} />
+      )}
       <TvText role="heading" size={46} weight="extrabold" numberOfLines={1} style={styles.title}>
         {title}
       </TvText>

@@ -1,0 +1,110 @@
+/* Every size in this file is in canvas pixels. The board is computed, not measured, so text fits in the first frame. */
+
+export const HEADER_HEIGHT = 72;
+export const TOUCH_HEADER_HEIGHT = 96;
+export const BANNER_HEIGHT = 76;
+export const COLUMN_HEADING_HEIGHT = 52;
+export const SECTION_GAP = 18;
+export const COLUMN_GAP = 40;
+export const CARD_GAP = 12;
+
+const STANDARD = {
+  waitingWidthRatio: 0.557,
+  waitingLimit: 12,
+  waitingColumnCount: 2,
+  earlierCallLimit: 7,
+  latestCallHeightRatio: 0.32,
+  stackedHeights: { card: 108, latestCall: 228, earlierCall: 66 },
+};
+
+const LARGE_TEXT = {
+  waitingWidthRatio: 0.5,
+  waitingLimit: 4,
+  waitingColumnCount: 1,
+  earlierCallLimit: 2,
+  latestCallHeightRatio: 0.5,
+  stackedHeights: { card: 160, latestCall: 340, earlierCall: 150 },
+};
+
+/** Ticket codes in Large text: capitals of at least 51 mm on a 55-inch set. */
+export const LARGE_CODE_SIZE = 116;
+
+export interface WaitingLayout {
+  width: number;
+  limit: number;
+  columnCount: number;
+  cardWidth: number;
+  cardHeight: number;
+}
+
+export interface RecentLayout {
+  width: number;
+  latestCallHeight: number;
+  earlierCallLimit: number;
+  earlierCallHeight: number;
+}
+
+interface BoardOptions {
+  /** The area inside the overscan margins. */
+  width: number;
+  height: number;
+  isCompact: boolean;
+  isNarrow: boolean;
+  isTouch: boolean;
+  isLargeText: boolean;
+  hasBanner: boolean;
+  bandRowCount: number;
+}
+
+function divideSpace(space: number, cardCount: number): number {
+  return (space - CARD_GAP * (cardCount - 1)) / cardCount;
+}
+
+function getBandRowHeight({ isNarrow, bandRowCount }: BoardOptions): number {
+  if (isNarrow) return 164;
+  return bandRowCount > 1 ? 78 : 96;
+}
+
+function getColumnHeight(options: BoardOptions): number {
+  const headerHeight = options.isTouch ? TOUCH_HEADER_HEIGHT : HEADER_HEIGHT;
+  const bannerHeight = options.hasBanner ? BANNER_HEIGHT + SECTION_GAP : 0;
+  const bandHeight = options.bandRowCount > 0 ? options.bandRowCount * getBandRowHeight(options) + SECTION_GAP : 0;
+  return options.height - headerHeight - SECTION_GAP - bannerHeight - COLUMN_HEADING_HEIGHT - bandHeight;
+}
+
+/** Side by side, the columns share the height that the banner and the band leave. Stacked, they scroll. */
+export function getBoardLayout(options: BoardOptions): {
+  waiting: WaitingLayout;
+  recent: RecentLayout;
+  bandRowHeight: number;
+} {
+  const { width, isCompact, isNarrow, isLargeText } = options;
+  const preset = isLargeText ? LARGE_TEXT : STANDARD;
+  const columnCount = isNarrow ? 1 : preset.waitingColumnCount;
+  const waitingWidth = isCompact ? width : (width - COLUMN_GAP) * preset.waitingWidthRatio;
+  const columnHeight = getColumnHeight(options);
+  const latestCallHeight = columnHeight * preset.latestCallHeightRatio;
+  const heights = isCompact
+    ? preset.stackedHeights
+    : {
+        card: divideSpace(columnHeight, preset.waitingLimit / columnCount),
+        latestCall: latestCallHeight,
+        earlierCall: (columnHeight - latestCallHeight - CARD_GAP) / preset.earlierCallLimit,
+      };
+  return {
+    waiting: {
+      width: waitingWidth,
+      limit: preset.waitingLimit,
+      columnCount,
+      cardWidth: divideSpace(waitingWidth, columnCount),
+      cardHeight: heights.card,
+    },
+    recent: {
+      width: isCompact ? width : width - COLUMN_GAP - waitingWidth,
+      latestCallHeight: heights.latestCall,
+      earlierCallLimit: preset.earlierCallLimit,
+      earlierCallHeight: heights.earlierCall,
+    },
+    bandRowHeight: getBandRowHeight(options),
+  };
+}

@@ -1,0 +1,130 @@
+import { View } from 'react-native';
+
+import { estimateTextWidth, fitLineFontSize } from '@/components/tv/text-fit';
+import { createTvStyles, useTvCanvas } from '@/components/tv/tv-canvas';
+import { TvFittedText } from '@/components/tv/tv-fitted-text';
+import { TvText } from '@/components/tv/tv-text';
+import { useLocale } from '@/i18n';
+import { colors, tvRadii } from '@/theme';
+import { formatClockTime } from '@/time-format';
+
+import { useDisplayState, useUnitTimezone } from '../display-context';
+import type { RecentCall } from '../runtime/unit-data';
+import { BoardColumn, EmptyColumn } from './board-column';
+import { CARD_GAP, LARGE_CODE_SIZE, type RecentLayout } from './board-layout';
+import { LatestCallCard } from './latest-call-card';
+
+const PADDING = 30;
+const GAP = 20;
+const TIME_WIDTH = 84;
+const MIN_LARGE_ROOM_WIDTH = 140;
+
+interface EarlierCallProps {
+  call: RecentCall;
+  /** The row's size, in canvas pixels. */
+  width: number;
+  height: number;
+}
+
+function StandardEarlierCall({ call, width, height }: EarlierCallProps) {
+  const { scale } = useTvCanvas();
+  const styles = useStyles();
+  const timezone = useUnitTimezone();
+  const codeSize = fitLineFontSize(call.ticket_code, width * 0.3, Math.min(42, height * 0.58));
+  const textSize = Math.min(34, height * 0.52);
+  const roomWidth = width - estimateTextWidth(call.ticket_code, codeSize) - TIME_WIDTH - 3 * GAP;
+  const roomSize = Math.max(26, fitLineFontSize(call.service_point_label, roomWidth, textSize));
+  return (
+    <>
+      <TvText size={codeSize} weight="extrabold" style={styles.code}>
+        {call.ticket_code}
+      </TvText>
+      <View style={styles.nameCell}>
+        <TvText size={textSize} weight="semibold" color="textSecondary" numberOfLines={1} style={styles.name}>
+          {call.customer_name}
+        </TvText>
+      </View>
+      <TvText
+        size={roomSize}
+        weight="extrabold"
+        numberOfLines={1}
+        style={{ maxWidth: roomWidth * scale, flexShrink: 1 }}
+      >
+        {call.service_point_label}
+      </TvText>
+      <TvText size={28} color="textSecondary">
+        {formatClockTime(call.created_at, timezone)}
+      </TvText>
+    </>
+  );
+}
+
+function LargeEarlierCall({ call, width, height }: EarlierCallProps) {
+  const codeSize = fitLineFontSize(call.ticket_code, width - GAP - MIN_LARGE_ROOM_WIDTH, LARGE_CODE_SIZE);
+  const roomWidth = width - GAP - estimateTextWidth(call.ticket_code, codeSize);
+  return (
+    <>
+      <TvText size={codeSize} lineHeightRatio={1.05} weight="extrabold">
+        {call.ticket_code}
+      </TvText>
+      <TvFittedText box={{ width: roomWidth, height: height - 12, maxSize: 72, minSize: 26 }} weight="extrabold">
+        {call.service_point_label}
+      </TvFittedText>
+    </>
+  );
+}
+
+export function RecentColumn({ layout, isLargeText }: { layout: RecentLayout; isLargeText: boolean }) {
+  const { t } = useLocale();
+  const { scale } = useTvCanvas();
+  const styles = useStyles();
+  const [latestCall, ...olderCalls] = useDisplayState((state) => state.recentCalls);
+  const earlierCalls = olderCalls.slice(0, layout.earlierCallLimit);
+  const EarlierCall = isLargeText ? LargeEarlierCall : StandardEarlierCall;
+
+  return (
+    <BoardColumn title={t('display.recentServices')} width={layout.width}>
+      {latestCall ? (
+        <LatestCallCard
+          call={latestCall}
+          width={layout.width}
+          height={layout.latestCallHeight}
+          isLargeText={isLargeText}
+        />
+      ) : (
+        <EmptyColumn
+          icon="megaphone-outline"
+          title={t('display.emptyCalls.title')}
+          message={t('display.emptyCalls.message')}
+        />
+      )}
+      {earlierCalls.length > 0 && (
+        <View style={styles.list}>
+          {earlierCalls.map((call, index) => (
+            <View
+              key={call.id}
+              testID="recent-call"
+              style={[styles.row, index > 0 && styles.divider, { height: layout.earlierCallHeight * scale }]}
+            >
+              <EarlierCall call={call} width={layout.width - 2 * PADDING} height={layout.earlierCallHeight} />
+            </View>
+          ))}
+        </View>
+      )}
+    </BoardColumn>
+  );
+}
+
+const useStyles = createTvStyles({
+  list: {
+    marginTop: CARD_GAP,
+    paddingHorizontal: PADDING,
+    borderRadius: tvRadii.card,
+    backgroundColor: colors.surface,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: GAP },
+  divider: { borderTopWidth: 2, borderColor: colors.border },
+  code: { minWidth: 92 },
+  nameCell: { flex: 1, alignItems: 'flex-start' },
+  name: { maxWidth: '100%' },
+});

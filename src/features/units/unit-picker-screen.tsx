@@ -1,0 +1,127 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { FocusScope } from '@/components/tv/focus-scope';
+import { IdleTimeout } from '@/components/tv/idle-timeout';
+import { TvButton } from '@/components/tv/tv-button';
+import { createTvStyles, useTvCanvas } from '@/components/tv/tv-canvas';
+import { TvEmptyState, TvLoadingState } from '@/components/tv/tv-empty-state';
+import { TvHeader, TvScreen } from '@/components/tv/tv-screen';
+import { TvText } from '@/components/tv/tv-text';
+import { compareLabels } from '@/domain/text';
+import { useStaffUser } from '@/features/auth/use-session';
+import { useDeviceConfig } from '@/features/display-settings/device-config-store';
+import { SignOutDialog } from '@/features/display-settings/sign-out-dialog';
+import { selectDisplayUnit } from '@/features/display/cache/select-display-unit';
+import { getErrorMessage, useLocale } from '@/i18n';
+import { useLiveQuery } from '@/services/hooks/use-live-data';
+import { useServices } from '@/services/services-context';
+
+import { UnitRow } from './unit-row';
+
+/** Room for the focus outline, which a ScrollView would clip. */
+const OUTLINE_MARGIN = 14;
+
+function openDisplay(): void {
+  router.replace('/display');
+}
+
+function UnitList({ savedUnitId }: { savedUnitId: string | null }) {
+  const { t } = useLocale();
+  const services = useServices();
+  const { data: units, error, retry } = useLiveQuery({ collection: 'units', orgId: useStaffUser().org_id });
+
+  function selectUnit(unitId: string): void {
+    selectDisplayUnit(services, unitId);
+    openDisplay();
+  }
+
+  if (!units && error) {
+    return (
+      <TvEmptyState icon="cloud-offline-outline" title={t('common.loadFailed')} message={getErrorMessage(error, t)}>
+        <TvButton label={t('common.retry')} hasPreferredFocus onPress={retry} />
+      </TvEmptyState>
+    );
+  }
+  if (!units) return <TvLoadingState />;
+  if (units.length === 0)
+    return <TvEmptyState icon="business-outline" title={t('units.empty')} message={t('units.emptyHint')} />;
+
+  const sortedUnits = [...units].sort((first, second) => compareLabels(first.name, second.name));
+  const preferredUnit = units.find((unit) => unit.id === savedUnitId) ?? sortedUnits[0];
+  return sortedUnits.map((unit) => (
+    <UnitRow
+      key={unit.id}
+      unit={unit}
+      isCurrent={unit.id === savedUnitId}
+      hasPreferredFocus={unit === preferredUnit}
+      onPress={() => selectUnit(unit.id)}
+    />
+  ));
+}
+
+function PickerContent({ savedUnitId, onSignOut }: { savedUnitId: string | null; onSignOut: () => void }) {
+  const { t } = useLocale();
+  const { isCompact } = useTvCanvas();
+  const styles = useStyles();
+  const introduction = (
+    <View style={styles.introduction}>
+      <TvText role="heading" size={isCompact ? 60 : 76} weight="extrabold">
+        {t('units.title')}
+      </TvText>
+      <TvText size={34} color="textSecondary">
+        {t('units.message')}
+      </TvText>
+    </View>
+  );
+  const actions = (
+    <View style={styles.actions}>
+      {savedUnitId !== null && <TvButton label={t('units.backToDisplay')} onPress={openDisplay} />}
+      <TvButton label={t('common.signOut')} variant="outline" onPress={onSignOut} />
+    </View>
+  );
+
+  return (
+    <TvScreen>
+      <TvHeader title={t('common.appName')} />
+      <View style={styles.body}>
+        {!isCompact && (
+          <View style={styles.side}>
+            {introduction}
+            {actions}
+          </View>
+        )}
+        <ScrollView style={styles.scroller} contentContainerStyle={[styles.list, !isCompact && styles.centered]}>
+          {isCompact && introduction}
+          <UnitList savedUnitId={savedUnitId} />
+          {isCompact && actions}
+        </ScrollView>
+      </View>
+    </TvScreen>
+  );
+}
+
+/** Back is left to the platform, which exits the app. */
+export function UnitPickerScreen() {
+  const savedUnitId = useDeviceConfig((config) => config.unit_id);
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  return (
+    <IdleTimeout isEnabled={savedUnitId !== null} onIdle={openDisplay}>
+      <FocusScope isActive={!isSignOutOpen}>
+        <PickerContent savedUnitId={savedUnitId} onSignOut={() => setIsSignOutOpen(true)} />
+      </FocusScope>
+      {isSignOutOpen && <SignOutDialog onCancel={() => setIsSignOutOpen(false)} />}
+    </IdleTimeout>
+  );
+}
+
+const useStyles = createTvStyles({
+  body: { flex: 1, flexDirection: 'row', gap: 96, marginTop: 28 },
+  side: { width: 660, justifyContent: 'center' },
+  introduction: { gap: 12, marginBottom: 16 },
+  actions: { gap: 24, marginTop: 32 },
+  scroller: { flex: 1, marginHorizontal: -OUTLINE_MARGIN },
+  list: { flexGrow: 1, gap: 18, padding: OUTLINE_MARGIN },
+  centered: { justifyContent: 'center' },
+});
