@@ -53,7 +53,10 @@ function BoardStatus() {
           </View>
         )}
         <View testID="connection-status" aria-live="polite" style={styles.indicator}>
-          <View style={[styles.dot, { backgroundColor: CONNECTION_COLORS[connection] }]} />
+          <View
+            testID={`connection-${connection}`}
+            style={[styles.dot, { backgroundColor: CONNECTION_COLORS[connection] }]}
+          />
           <TvText size={28} weight="semibold" color="textSecondary">
             {t(`common.connection.${connection}`)}
           </TvText>
