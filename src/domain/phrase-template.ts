@@ -22,7 +22,8 @@ const KNOWN_PLACEHOLDER_PATTERN = /\{\s*(name|code|room)\s*\}/gi;
 /** A word in braces, also one whose opening or closing brace is missing. */
 const BRACED_TEXT_PATTERN = /\{[^{}]*\}|\{[^{}\s]*|[^{}\s]*\}/;
 
-function normalizeTemplate(template: string): string {
+/** Returns `template` on one line, with `{ Room }` as `{room}`. */
+export function normalizeTemplate(template: string): string {
   return normalizeText(template).replace(KNOWN_PLACEHOLDER_PATTERN, (_match, name) => `{${name.toLowerCase()}}`);
 }
 
