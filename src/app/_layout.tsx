@@ -28,7 +28,7 @@ function GuardedStack() {
         <Stack.Screen name="reset-password" />
         <Stack.Screen name="use-as-display" />
       </Stack.Protected>
-      <Stack.Protected guard={access.lacksStaffUser}>
+      <Stack.Protected guard={access.lacksStaffUser || access.isAdmin}>
         <Stack.Screen name="welcome" />
       </Stack.Protected>
       <Stack.Protected guard={access.isDisplay}>

@@ -1,1 +1,1 @@
-export { SplashScreen as default } from '@/features/shell/splash-screen';
+export { SignUpScreen as default } from '@/features/auth/sign-up-screen';

@@ -1,1 +1,1 @@
-export { SplashScreen as default } from '@/features/shell/splash-screen';
+export { UseAsDisplayScreen as default } from '@/features/pairing/use-as-display-screen';

@@ -1,1 +1,1 @@
-export { SplashScreen as default } from '@/features/shell/splash-screen';
+export { AccountScreen as default } from '@/features/account/account-screen';

@@ -15,7 +15,7 @@ import { createRefreshMonitor } from './refresh-monitor';
 import { watchStaffUser } from './watch-staff-user';
 
 /** Why Sign-in is shown. With `offline` the credential is kept, and the session resumes by itself. */
-export type SignOutReason = 'offline' | 'expired' | 'removed';
+type SignOutReason = 'offline' | 'expired' | 'removed';
 
 export type Session =
   | { status: 'checking' }
@@ -45,6 +45,7 @@ export const getSessionStore = memoizeByServices((services) => {
   let pairingGrant: PairingGrant | null = null;
   /** Auth applies a sign-out only after it has loaded, and first reports the account that it loaded. */
   let signedOutUid: string | undefined;
+  let endReason: SignOutReason | undefined;
   let unsubscribeStaffUser: Unsubscribe | undefined;
 
   const refreshMonitor = createRefreshMonitor(services, { onRefresh: resumeSession, onGraceEnd: handleGraceEnd });
@@ -83,6 +84,7 @@ export const getSessionStore = memoizeByServices((services) => {
   /** Takes effect at once, with or without a network. */
   async function endSession(reason?: SignOutReason): Promise<void> {
     signedOutUid = savedStaffUser?.id;
+    endReason = reason;
     unsubscribeStaffUser?.();
     setSession({ status: 'signed_out', reason });
     eraseSavedData();
@@ -125,14 +127,13 @@ export const getSessionStore = memoizeByServices((services) => {
     // Auth drops an account whose refresh token is revoked. A display stays up for the grace period.
     if (!account && hasGracePeriod()) return verifySession();
 
-    const isOtherAccount = savedStaffUser !== null && savedStaffUser.id !== account?.uid;
-    if (isOtherAccount || (!account && store.getState().status !== 'signed_out')) {
+    if (savedStaffUser && savedStaffUser.id !== account?.uid) {
       setSession({ status: 'signed_out' });
       eraseSavedData();
     }
-    if (account) {
-      unsubscribeStaffUser = watchStaffUser(database, account.uid, (staffUser) => handleStaffUser(account, staffUser));
-    }
+    if (!account) return setSession({ status: 'signed_out', reason: endReason });
+    endReason = undefined;
+    unsubscribeStaffUser = watchStaffUser(database, account.uid, (staffUser) => handleStaffUser(account, staffUser));
   }
 
   /** Resolves once the session has started, and rejects with reason `network` if the StaffUser does not arrive. */

@@ -1,0 +1,136 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Button, LinkButton } from '@/components/button';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { FormTextField } from '@/components/form-text-field';
+import { ListGroup } from '@/components/list';
+import { FormScreen } from '@/components/screen';
+import { SelectRow } from '@/components/select-row';
+import { EmptyState } from '@/components/state-views';
+import { useSchemaForm } from '@/components/use-schema-form';
+import { getErrorReason } from '@/domain/app-error';
+import type { ParsedCallableInput } from '@/domain/callables';
+import { pairingContracts } from '@/domain/callables/pairing';
+import { formatDeviceCode } from '@/domain/device-code';
+import { leaveScreen } from '@/features/auth/leave-screen';
+import { useStaffUnit } from '@/features/units/use-staff-unit';
+import { getErrorMessage, useLocale } from '@/i18n';
+import { useCallableMutation } from '@/services/hooks/use-callable';
+
+type Approval = ParsedCallableInput<'approveDeviceCode'>;
+
+const formSchema = pairingContracts.approveDeviceCode.input.omit({ unit_id: true });
+
+function PairTvForm({ initialCode, onPaired }: { initialCode: string; onPaired: (approval: Approval) => void }) {
+  const { t } = useLocale();
+  const { units, unit: staffUnit } = useStaffUnit();
+  const form = useSchemaForm(formSchema, { code: initialCode, name: t('pairing.form.defaultName') });
+  const [chosenUnitId, setChosenUnitId] = useState<string | null>();
+  const [pendingApproval, setPendingApproval] = useState<Approval | null>(null);
+  const approveCode = useCallableMutation('approveDeviceCode');
+  const unitId = chosenUnitId === undefined ? (staffUnit?.id ?? null) : chosenUnitId;
+
+  const submitForm = form.handleSubmit((values) => {
+    Keyboard.dismiss();
+    approveCode.reset();
+    setPendingApproval({ ...values, unit_id: unitId });
+  });
+
+  function confirmApproval(approval: Approval): void {
+    approveCode.mutate(approval, {
+      onSuccess: ({ name }) => onPaired({ ...approval, name }),
+      onError(error) {
+        if (!getErrorReason(error).startsWith('device_code_')) return;
+        setPendingApproval(null);
+        form.setError('code', { message: getErrorMessage(error, t) });
+      },
+    });
+  }
+
+  return (
+    <FormScreen
+      title={t('pairing.title')}
+      onBack={leaveScreen}
+      footer={<Button label={t('pairing.form.submit')} onPress={submitForm} />}
+    >
+      <AppText color="textSecondary">{t('pairing.form.introduction')}</AppText>
+      <FormTextField
+        control={form.control}
+        name="code"
+        label={t('pairing.form.code')}
+        hint={t('pairing.form.codeHint')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        autoFocus={!initialCode}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('name')}
+      />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('pairing.form.name')}
+        hint={t('pairing.form.nameHint')}
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <ListGroup>
+        <SelectRow
+          title={t('pairing.form.unit')}
+          icon="business-outline"
+          options={[
+            ...(units ?? []).map((unit) => ({ value: unit.id, label: unit.name, description: unit.city })),
+            { value: null, label: t('pairing.form.chooseOnTv') },
+          ]}
+          value={unitId}
+          onChange={setChosenUnitId}
+        />
+      </ListGroup>
+      {pendingApproval && (
+        <ConfirmSheet
+          title={t('pairing.confirm.title', { name: pendingApproval.name })}
+          message={t('pairing.confirm.message')}
+          confirmLabel={t('pairing.confirm.action')}
+          isBusy={approveCode.isPending}
+          error={approveCode.error}
+          onConfirm={() => confirmApproval(pendingApproval)}
+          onClose={() => setPendingApproval(null)}
+        >
+          <AppText variant="hero" color="accent" isCentered numberOfLines={1} adjustsFontSizeToFit>
+            {formatDeviceCode(pendingApproval.code)}
+          </AppText>
+        </ConfirmSheet>
+      )}
+    </FormScreen>
+  );
+}
+
+/** Approves the code on a TV. `linkedCode` comes from the QR code's deep link, and may be empty. */
+export function PairTvScreen({ linkedCode }: { linkedCode: string }) {
+  const { t } = useLocale();
+  const [initialCode, setInitialCode] = useState(linkedCode);
+  const [approval, setApproval] = useState<Approval | null>(null);
+
+  function pairAnotherTv(): void {
+    setInitialCode('');
+    setApproval(null);
+  }
+
+  if (!approval) return <PairTvForm initialCode={initialCode} onPaired={setApproval} />;
+  return (
+    <FormScreen title={t('pairing.title')} onBack={leaveScreen}>
+      <EmptyState
+        icon="checkmark"
+        title={t('pairing.success.title', { name: approval.name })}
+        message={t(approval.unit_id ? 'pairing.success.withUnit' : 'pairing.success.withoutUnit')}
+      >
+        <Button label={t('common.done')} onPress={leaveScreen} />
+        <LinkButton label={t('pairing.success.pairAnother')} onPress={pairAnotherTv} />
+      </EmptyState>
+    </FormScreen>
+  );
+}
