@@ -1,5 +1,5 @@
 import { I18n, useMakePlural as buildPluralizer } from 'i18n-js';
-import { ar, en, es, fr, it, pt } from 'make-plural/cardinals';
+import { ar, en, es, fr, it, pt } from 'make-plural';
 import { createContext, use } from 'react';
 
 import { AppError } from '@/domain/app-error';

@@ -21,6 +21,9 @@ const WARMED_FUNCTIONS = [
   'recallTicket',
   'updateTicketStatus',
   'newsFeed',
+  'recordDisplayHeartbeat',
+  'deviceCodeStart',
+  'deviceCodeStatus',
 ];
 
 const ports = getPorts(Number(process.env.BECKON_PORT ?? DEFAULT_DEV_PORT));
