@@ -1,1 +1,1 @@
-export { SplashScreen as default } from '@/features/shell/splash-screen';
+export { ManageHomeScreen as default } from '@/features/management/home/manage-home-screen';

@@ -1,0 +1,1 @@
+export { CallsScreen as default } from '@/features/management/calls/calls-screen';

@@ -1,0 +1,1 @@
+export { UnitDetailsScreen as default } from '@/features/management/units/unit-details-screen';

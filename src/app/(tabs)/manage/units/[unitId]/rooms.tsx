@@ -1,0 +1,1 @@
+export { ServicePointsScreen as default } from '@/features/management/service-points/service-points-screen';

@@ -1,0 +1,1 @@
+export { ScreenContentScreen as default } from '@/features/management/units/screen-content-screen';

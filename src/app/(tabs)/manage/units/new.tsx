@@ -1,0 +1,1 @@
+export { NewUnitScreen as default } from '@/features/management/units/unit-details-screen';

@@ -1,0 +1,23 @@
+import { ActivityIndicator } from 'react-native';
+
+import { Banner } from '@/components/banner';
+import { useLocale } from '@/i18n';
+import { colors } from '@/theme';
+
+interface CatalogStatusProps {
+  query: { isFetching: boolean; refetch: () => unknown };
+  errorMessage: string;
+}
+
+/** Stands in for a list of voices or feeds that is loading or has failed to load. */
+export function CatalogStatus({ query, errorMessage }: CatalogStatusProps) {
+  const { t } = useLocale();
+  if (query.isFetching) return <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />;
+  return (
+    <Banner
+      tone="error"
+      message={errorMessage}
+      action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+    />
+  );
+}

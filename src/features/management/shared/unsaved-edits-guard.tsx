@@ -1,0 +1,37 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+
+import { getLeaveGuard } from '@/features/shell/leave-guard';
+import { useServices } from '@/services/services-context';
+
+import { DiscardSheet } from './discard-sheet';
+
+/** While `hasEdits`, asks before Back, a swipe, a tab change or a page unload. */
+export function UnsavedEditsGuard({ hasEdits, onDiscard }: { hasEdits: boolean; onDiscard: () => void }) {
+  const services = useServices();
+  const navigation = useNavigation();
+  const [pending, setPending] = useState<{ leave: () => void } | null>(null);
+
+  usePreventRemove(hasEdits, ({ data }) => setPending({ leave: () => navigation.dispatch(data.action) }));
+
+  useEffect(() => {
+    if (hasEdits) return getLeaveGuard(services).setLeaveHandler((leave) => setPending({ leave }));
+  }, [hasEdits, services]);
+
+  useEffect(() => {
+    if (hasEdits) return services.device.preventUnload();
+  }, [hasEdits, services]);
+
+  if (!pending) return null;
+  return (
+    <DiscardSheet
+      onClose={() => setPending(null)}
+      onDiscard={() => {
+        setPending(null);
+        onDiscard();
+        pending.leave();
+      }}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type { StaffUser } from '@/domain/documents';
+
+export function getMemberName(member: StaffUser): string {
+  return member.name || member.email;
+}
