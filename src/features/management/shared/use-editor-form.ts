@@ -12,7 +12,10 @@ import type { z } from 'zod';
 import { useSchemaForm } from '@/components/use-schema-form';
 
 /** A form over live data: a field that the user has not edited follows `savedValues`. */
-export function useEditorForm<Values extends FieldValues>(schema: z.ZodType<Values, Values>, savedValues: Values) {
+export function useEditorForm<Values extends FieldValues>(
+  schema: z.ZodType<Values, Values>,
+  savedValues: NoInfer<Values>,
+) {
   const form = useSchemaForm(schema, savedValues as DefaultValues<Values>);
   const values = useWatch({ control: form.control }) as Values;
   const { dirtyFields } = useFormState({ control: form.control });
