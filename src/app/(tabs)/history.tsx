@@ -1,1 +1,1 @@
-export { SplashScreen as default } from '@/features/shell/splash-screen';
+export { HistoryScreen as default } from '@/features/history/history-screen';

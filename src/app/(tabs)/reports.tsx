@@ -1,1 +1,1 @@
-export { SplashScreen as default } from '@/features/shell/splash-screen';
+export { ReportsScreen as default } from '@/features/reports/reports-screen';
