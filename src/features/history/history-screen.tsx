@@ -34,7 +34,7 @@ function UnitHistory({ unit }: { unit: Unit }) {
           />
         </View>
         <View style={isWide && styles.wideControl}>
-          <SearchField label={t('history.search')} value={searchText} onChangeText={setSearchText} />
+          <SearchField label={t('queue.waiting.search')} value={searchText} onChangeText={setSearchText} />
         </View>
       </View>
       <DayTicketList key={dayStartMs} unit={unit} dayStartMs={dayStartMs} searchText={searchText} />
