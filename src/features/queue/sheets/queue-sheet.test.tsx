@@ -1,0 +1,192 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { AppError } from '@/domain/app-error';
+
+import { UNIT_ID } from '../../../../tests/support/fake-services';
+import { listRequests, pressControl, renderQueue, TICKET_RESULT } from '../../../../tests/support/render-queue';
+
+const WAITING = { code: 'A01', customer_name: 'Maria Santos' };
+const NAME_LABEL = 'Customer name (optional)';
+
+const succeed = () => TICKET_RESULT;
+
+function buildRefusal(reason, params) {
+  return () => Promise.reject(new AppError(reason, 'Simulated refusal', params));
+}
+
+function typeText(label, text) {
+  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+describe('a new ticket', () => {
+  async function openNewTicketSheet(options) {
+    const services = await renderQueue(options);
+    await pressControl('Ticket');
+    return services;
+  }
+
+  test('previews the automatic code', async () => {
+    await openNewTicketSheet({ tickets: [WAITING] });
+
+    expect(await screen.findByPlaceholderText('Automatic · A02')).toBeOnTheScreen();
+  });
+
+  test('sends the normalized fields', async () => {
+    const services = await openNewTicketSheet({ handlers: { createTicket: succeed } });
+    await typeText(NAME_LABEL, ' Lucía  Fernández ');
+    await typeText('Ticket code', ' xpto-1 ');
+    await pressControl('Priority', 'radio');
+    await pressControl(/^Needs assistance/, 'switch');
+    await pressControl(/Any room/);
+    await pressControl('Room 02', 'radio');
+
+    await pressControl('Add to queue');
+
+    expect(listRequests(services, 'createTicket')).toMatchObject([
+      {
+        customer_name: 'Lucía Fernández',
+        code: 'XPTO1',
+        is_priority: true,
+        needs_assistance: true,
+        service_point_id: 'room-2',
+      },
+    ]);
+  });
+
+  test('shows the assigned code, then an empty form for the next customer', async () => {
+    await openNewTicketSheet({ handlers: { createTicket: succeed } });
+    await typeText(NAME_LABEL, 'Lucía');
+    await pressControl('Add to queue');
+    expect(await screen.findByText('A01')).toBeOnTheScreen();
+
+    await pressControl('Add another');
+
+    expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('');
+  });
+
+  test.each([
+    [NAME_LABEL, 'x'.repeat(101), 'Use at most 100 characters'],
+    ['Ticket code', 'A#1', 'Use up to 8 letters or digits'],
+  ])('names the problem of an invalid "%s" and sends nothing', async (label, text, expectedMessage) => {
+    const services = await openNewTicketSheet();
+    await typeText(label, text);
+
+    await pressControl('Add to queue');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(listRequests(services, 'createTicket')).toEqual([]);
+  });
+
+  test('reports a duplicate code once', async () => {
+    await openNewTicketSheet({ handlers: { createTicket: buildRefusal('duplicate_code', { code: 'B7' }) } });
+
+    await pressControl('Add to queue');
+
+    expect(await screen.findByText('Ticket B7 is already in the queue or being served.')).toBeOnTheScreen();
+  });
+
+  test('keeps the typed name after a network failure and retries with the same request_id', async () => {
+    const services = await openNewTicketSheet();
+    await typeText(NAME_LABEL, 'Lucía');
+    await pressControl('Add to queue');
+    await screen.findByText('No connection – retry');
+
+    await pressControl('Add to queue');
+
+    const [firstInput, secondInput] = listRequests(services, 'createTicket');
+    expect(secondInput).toMatchObject({ customer_name: 'Lucía', request_id: firstInput.request_id });
+  });
+
+  test('asks before discarding a typed name', async () => {
+    await openNewTicketSheet();
+    await typeText(NAME_LABEL, 'Lucía');
+
+    await pressControl('Close');
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('Lucía');
+  });
+});
+
+describe('a waiting ticket', () => {
+  async function openActions(handlers) {
+    const services = await renderQueue({ tickets: [WAITING], handlers });
+    await pressControl(/^A01,/);
+    return services;
+  }
+
+  test('says which room has already called it', async () => {
+    await openActions({ callTicket: buildRefusal('ticket_already_called', { code: 'A01', room: 'Room 02' }) });
+
+    await pressControl('Call to Room 01');
+
+    expect(await screen.findByText('A01 has already been called to Room 02.')).toBeOnTheScreen();
+  });
+
+  test('moves to the front', async () => {
+    const services = await openActions({ updateTicket: succeed });
+
+    await pressControl('Move to the front');
+
+    expect(listRequests(services, 'updateTicket')).toMatchObject([{ ticket_id: 'A01', move_to_front: true }]);
+  });
+
+  test('an edit sends only the changed field', async () => {
+    const services = await openActions({ updateTicket: succeed });
+    await pressControl(/^Edit ticket/);
+    await typeText(NAME_LABEL, 'Maria Souza');
+
+    await pressControl('Save');
+
+    expect(listRequests(services, 'updateTicket')).toEqual([
+      { request_id: expect.any(String), unit_id: UNIT_ID, ticket_id: 'A01', customer_name: 'Maria Souza' },
+    ]);
+  });
+
+  test('is cancelled only after a confirmation', async () => {
+    const services = await openActions({ updateTicketStatus: succeed });
+    await pressControl('Cancel ticket');
+    expect(listRequests(services, 'updateTicketStatus')).toEqual([]);
+
+    await pressControl('Cancel ticket');
+
+    expect(listRequests(services, 'updateTicketStatus')).toMatchObject([{ ticket_id: 'A01', status: 'cancelled' }]);
+  });
+});
+
+test('forwards a ticket in service to the chosen room', async () => {
+  const tickets = [{ ...WAITING, status: 'in_service', service_point_id: 'room-1' }];
+  const services = await renderQueue({ tickets, handlers: { requeueTicket: succeed } });
+  await pressControl('Forward');
+  await pressControl('Room 02', 'radio');
+
+  await pressControl('Forward A01');
+
+  expect(listRequests(services, 'requeueTicket')).toMatchObject([{ ticket_id: 'A01', service_point_id: 'room-2' }]);
+});
+
+describe('the notice', () => {
+  const handlers = { saveNotice: () => ({}) };
+
+  test('is saved from the header', async () => {
+    const services = await renderQueue({ handlers });
+    await pressControl('Notice on the TV');
+    await typeText('Notice', 'Back at 14:00');
+
+    await pressControl('Show on the TV');
+
+    expect(listRequests(services, 'saveNotice')).toEqual([{ unit_id: UNIT_ID, notice_text: 'Back at 14:00' }]);
+  });
+
+  test('is cleared from its banner', async () => {
+    const services = await renderQueue({
+      handlers,
+      prepare: ({ database }) => database.saveDocument('unitSettings', { id: UNIT_ID, notice_text: 'Back at 14:00' }),
+    });
+    await pressControl('Edit');
+
+    await pressControl('Clear notice');
+
+    expect(listRequests(services, 'saveNotice')).toEqual([{ unit_id: UNIT_ID, notice_text: '' }]);
+  });
+});
