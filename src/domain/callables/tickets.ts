@@ -12,7 +12,6 @@ export const ticketCodeSchema = z
   .string()
   .overwrite(normalizeTicketCode)
   .refine((code) => code.length <= MAX_CODE_LENGTH && /^[\p{L}\d]*$/u.test(code), {
-    error: `Expected at most ${MAX_CODE_LENGTH} letters or digits`,
     params: { messageKey: 'queue.form.invalidCode', max: MAX_CODE_LENGTH },
   });
 
