@@ -59,6 +59,9 @@ export function QueueBoard({ view }: { view: QueueView }) {
     listRef.current?.scrollToOffset({ offset: 0 });
   });
 
+  // A late response closes only the sheet that sent the request, not one that was opened since.
+  const closeSheet = () => setOpenSheet((current) => (current === openSheet ? null : current));
+
   const listProps = { view, actions, nowMs };
   const ownTickets = view.currentTickets.filter((ticket) => isOwnTicket(view, ticket));
   const otherTickets = view.currentTickets.filter((ticket) => !isOwnTicket(view, ticket));
@@ -106,7 +109,7 @@ export function QueueBoard({ view }: { view: QueueView }) {
           </View>
         </View>
       )}
-      {openSheet && <QueueSheet sheet={openSheet} view={view} actions={actions} onClose={() => setOpenSheet(null)} />}
+      {openSheet && <QueueSheet sheet={openSheet} view={view} actions={actions} onClose={closeSheet} />}
     </>
   );
 }

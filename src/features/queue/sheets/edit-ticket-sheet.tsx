@@ -1,13 +1,11 @@
-import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { useToast } from '@/components/toast';
 import { useSchemaForm } from '@/components/use-schema-form';
 import type { Ticket } from '@/domain/documents';
+import { FormSheet } from '@/features/management/shared/form-sheet';
 import { useLocale } from '@/i18n';
 
 import type { QueueView } from '../queue-view';
 import { useQueueAction } from '../use-queue-action';
-import { DraftSheet } from './draft-sheet';
 import { CustomerNameField, TicketOptionFields, ticketFormSchema, type TicketFormValues } from './ticket-form';
 
 /** Only the changed fields are sent, so that the save keeps what another operator has changed meanwhile. */
@@ -44,15 +42,15 @@ export function EditTicketSheet({ ticket, view, onClose }: { ticket: Ticket; vie
   );
 
   return (
-    <DraftSheet
+    <FormSheet
       title={t('queue.form.editTitle', { code: ticket.code })}
-      hasUnsavedText={formState.isDirty}
+      hasEdits={formState.isDirty}
+      mutation={updateTicket}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <CustomerNameField control={control} onSubmit={submitForm} />
       <TicketOptionFields control={control} view={view} isWaiting={ticket.status === 'waiting'} />
-      <ErrorBanner error={updateTicket.error} />
-      <Button label={t('common.save')} isBusy={updateTicket.isPending} onPress={submitForm} />
-    </DraftSheet>
+    </FormSheet>
   );
 }

@@ -2,21 +2,21 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { FormTextField } from '@/components/form-text-field';
+import { Sheet } from '@/components/sheet';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { getErrorReason } from '@/domain/app-error';
 import { getNextAutomaticCode } from '@/domain/ticket-code';
 import { getLocalDate, MINUTE_MS } from '@/domain/unit-time';
 import { useServerNow } from '@/features/connection/server-clock';
+import { FormSheet } from '@/features/management/shared/form-sheet';
 import { getErrorMessage, useLocale } from '@/i18n';
 import { useLiveDocument } from '@/services/hooks/use-live-data';
 import { spacing } from '@/theme';
 
 import type { QueueView } from '../queue-view';
 import { useQueueAction } from '../use-queue-action';
-import { DraftSheet } from './draft-sheet';
 import { CustomerNameField, TicketOptionFields, ticketFormSchema, type TicketFormValues } from './ticket-form';
 
 const EMPTY_VALUES: TicketFormValues = {
@@ -88,39 +88,39 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
     ),
   );
 
+  if (added) {
+    return (
+      <Sheet title={t('queue.form.addedTitle')} onClose={onClose}>
+        <AddedTicket {...added} />
+        <Button label={t('queue.form.addAnother')} variant="outline" icon="add" onPress={() => setAdded(null)} />
+        {/* It replaces the submit button, so a double tap would close the sheet before the code is read. */}
+        <Button label={t('common.done')} disabled={createTicket.isPending} onPress={onClose} />
+      </Sheet>
+    );
+  }
   return (
-    <DraftSheet
-      title={t(added ? 'queue.form.addedTitle' : 'queue.form.newTitle')}
-      hasUnsavedText={formState.isDirty}
+    <FormSheet
+      title={t('queue.form.newTitle')}
+      submitLabel={t('queue.form.add')}
+      hasEdits={formState.isDirty}
+      mutation={{ ...createTicket, error: isCodeError(createTicket.error) ? null : createTicket.error }}
+      onSubmit={submitForm}
       onClose={onClose}
     >
-      {added ? (
-        <>
-          <AddedTicket {...added} />
-          <Button label={t('queue.form.addAnother')} variant="outline" icon="add" onPress={() => setAdded(null)} />
-          {/* It replaces the submit button, so a double tap would close the sheet before the code is read. */}
-          <Button label={t('common.done')} disabled={createTicket.isPending} onPress={onClose} />
-        </>
-      ) : (
-        <>
-          <CustomerNameField control={control} onSubmit={submitForm} />
-          <FormTextField
-            control={control}
-            name="code"
-            label={t('queue.form.code')}
-            placeholder={automaticCode && t('queue.form.automaticCode', { code: automaticCode })}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="done"
-            onSubmitEditing={() => submitForm()}
-          />
-          <TicketOptionFields control={control} view={view} isWaiting />
-          {!isCodeError(createTicket.error) && <ErrorBanner error={createTicket.error} />}
-          <Button label={t('queue.form.add')} isBusy={createTicket.isPending} onPress={submitForm} />
-        </>
-      )}
-    </DraftSheet>
+      <CustomerNameField control={control} onSubmit={submitForm} />
+      <FormTextField
+        control={control}
+        name="code"
+        label={t('queue.form.code')}
+        placeholder={automaticCode && t('queue.form.automaticCode', { code: automaticCode })}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <TicketOptionFields control={control} view={view} isWaiting />
+    </FormSheet>
   );
 }
 

@@ -1,37 +1,41 @@
 import { z } from 'zod';
 
-import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { FormTextField } from '@/components/form-text-field';
 import { useToast } from '@/components/toast';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { noticeTextSchema } from '@/domain/callables/tickets';
 import type { UnitSettings } from '@/domain/documents';
+import { FormSheet } from '@/features/management/shared/form-sheet';
 import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
-
-import { DraftSheet } from './draft-sheet';
 
 const noticeFormSchema = z.object({ notice_text: noticeTextSchema.min(1) });
 
 export function NoticeSheet({ settings, onClose }: { settings: UnitSettings; onClose: () => void }) {
   const { t } = useLocale();
   const showToast = useToast();
-  const { mutate, isPending, variables, error } = useCallableMutation('saveNotice');
+  const mutation = useCallableMutation('saveNotice');
   const { control, handleSubmit, formState } = useSchemaForm(noticeFormSchema, { notice_text: settings.notice_text });
-  const isClearing = variables?.notice_text === '';
 
   function saveNotice(text: string): void {
     const onSuccess = () => {
       onClose();
       showToast({ tone: 'success', message: t(text ? 'queue.notice.shown' : 'queue.notice.cleared') });
     };
-    mutate({ unit_id: settings.unit_id, notice_text: text }, { onSuccess });
+    mutation.mutate({ unit_id: settings.unit_id, notice_text: text }, { onSuccess });
   }
   const submitForm = handleSubmit((values) => saveNotice(values.notice_text));
 
   return (
-    <DraftSheet title={t('queue.notice.title')} hasUnsavedText={formState.isDirty} onClose={onClose}>
+    <FormSheet
+      title={t('queue.notice.title')}
+      submitLabel={t('queue.notice.show')}
+      hasEdits={formState.isDirty}
+      mutation={mutation}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="notice_text"
@@ -44,16 +48,14 @@ export function NoticeSheet({ settings, onClose }: { settings: UnitSettings; onC
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      <ErrorBanner error={error} />
-      <Button label={t('queue.notice.show')} isBusy={isPending && !isClearing} onPress={submitForm} />
       {settings.notice_text !== '' && (
         <Button
           label={t('queue.notice.clear')}
           variant="outline"
-          isBusy={isPending && isClearing}
+          disabled={mutation.isPending}
           onPress={() => saveNotice('')}
         />
       )}
-    </DraftSheet>
+    </FormSheet>
   );
 }
