@@ -59,7 +59,7 @@ function printAddresses(isLan: boolean): void {
   console.log(`
 Beckon is running.
 
-  TV and phone  http://beckon.localhost:${ports.app}/preview.html
+  TV and phone  http://beckon.localhost:${ports.app}/side-by-side.html
   TV            ${getPreviewOrigin('tv', ports.app)}/?login=display   (arrows, Enter, Escape and M are the remote)
   Phone         ${getPreviewOrigin('phone', ports.app)}/?login=operator
   Management    http://localhost:${ports.app}/manage?login=admin

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { isolateText, useLocale } from '@/i18n';
@@ -10,6 +11,16 @@ export interface BaseTextProps extends TextProps {
 }
 
 const LABEL_TRACKING_RATIO = 0.06;
+
+/** Greek, Cyrillic, Arabic, Indic and East Asian scripts, which the bundled font lacks. */
+const NON_LATIN_PATTERN = /[\u0370-\u1dff\u2e80-\ud7ff]/;
+const SYSTEM_FONT_WEIGHTS = { regular: '400', semibold: '600', extrabold: '800' } as const;
+
+/** A fallback glyph ignores the weight of a bundled font file, so non-Latin text uses the system font throughout. */
+function getFontStyle(weight: FontWeight, children: ReactNode): TextStyle {
+  const isNonLatin = typeof children === 'string' && NON_LATIN_PATTERN.test(children);
+  return isNonLatin ? { fontWeight: SYSTEM_FONT_WEIGHTS[weight] } : { fontFamily: fontFamilies[weight] };
+}
 
 interface FontProps {
   fontSize: number;
@@ -34,7 +45,7 @@ export function BaseText({
   const isRtl = direction === 'rtl';
   const textStyle: TextStyle = {
     color: colors[color],
-    fontFamily: fontFamilies[weight],
+    ...getFontStyle(weight, children),
     fontSize,
     lineHeight,
     fontVariant: ['tabular-nums'],
