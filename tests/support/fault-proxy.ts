@@ -9,6 +9,8 @@ import { testPorts } from './test-ports';
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
 const FIRESTORE_PATH_PATTERN = /^\/(google\.firestore\.|v1\/projects\/)/;
 
+const isHealthCheck = (url) => url.endsWith(':batchGet');
+
 function shiftReadTime(body, offsetMs) {
   return body.replace(
     /"readTime":\s*"([^"]+)"/,
@@ -35,7 +37,7 @@ function createLink(port, rewriteBody = (_url) => null) {
 
   function forwardRequest(request, response) {
     if (fault === 'refuse' || fault === 'reset') return resetResponse(response);
-    const exchange = { isDropped: fault === 'drop', isForwarded: fault === null };
+    const exchange = { isDropped: fault === 'drop', isForwarded: fault === null, url: request.url };
     exchanges.set(response, exchange);
     response.on('close', () => exchanges.delete(response));
     if (exchange.isDropped) return;
@@ -68,7 +70,8 @@ function createLink(port, rewriteBody = (_url) => null) {
     }
   }
 
-  return { forwardRequest, setFault };
+  const listOpenUrls = () => [...exchanges.values()].filter(({ isDropped }) => !isDropped).map(({ url }) => url);
+  return { forwardRequest, setFault, listOpenUrls };
 }
 
 async function startServer(handleRequest) {
@@ -80,8 +83,7 @@ async function startServer(handleRequest) {
 /** Starts a proxy in front of each test emulator. */
 async function startFaultProxy() {
   let serverClockOffsetMs = 0;
-  const rewriteHealthCheck = (url) =>
-    url.endsWith(':batchGet') ? (body) => shiftReadTime(body, serverClockOffsetMs) : null;
+  const rewriteHealthCheck = (url) => (isHealthCheck(url) ? (body) => shiftReadTime(body, serverClockOffsetMs) : null);
   const links = {
     app: createLink(testPorts.app),
     auth: createLink(testPorts.auth),
@@ -127,6 +129,8 @@ async function startFaultProxy() {
     setServerClockOffset(offsetMs) {
       serverClockOffsetMs = offsetMs;
     },
+    /** Whether the emulator is about to answer a health check. */
+    hasOpenHealthCheck: () => links.firestore.listOpenUrls().some(isHealthCheck),
     stop() {
       for (const server of servers) server.close().closeAllConnections();
     },
