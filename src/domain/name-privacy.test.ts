@@ -12,6 +12,7 @@ const NAMES = [
   ['Ana (Costa)', 'Ana (Costa)', 'Ana C.'],
   ['Ana Costa 912345678', 'Ana Costa 912345678', 'Ana C.'],
   ['حداد، ليلى', 'ليلى حداد', 'ليلى ح.'],
+  ['عبد الرحمن الشامي', 'عبد الرحمن الشامي', 'عبد الرحمن ش.'],
 ];
 
 test.each(NAMES)('masks %j as %j in full and %j with an initial', (name, full, initial) => {

@@ -4,6 +4,10 @@ import { normalizeText } from './text';
 const COMMA_PATTERN = /[,،]/;
 const SUFFIX_PATTERN = /, ?(jr|sr|ii|iii|iv)\.?$/i;
 const LETTER_PATTERN = /\p{L}\p{M}*/u;
+/** Arabic words that form one given name with the next word: Abd, Abu and Umm. */
+const BOUND_WORDS = ['عبد', 'أبو', 'ابو', 'أم', 'ام'];
+/** The Arabic definite article, which would give most family names the same initial. */
+const ARTICLE_PATTERN = /^ال(?=\p{L}{2})/u;
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
 
 /** Returns the more private of `privacy` and `maxVisibility`. */
@@ -17,10 +21,16 @@ function splitName(name: string): string[] {
   return normalizeText([...givenNames, familyName].join(' ')).split(' ');
 }
 
+function findInitial(word: string): string | undefined {
+  return LETTER_PATTERN.exec(word.replace(ARTICLE_PATTERN, ''))?.[0].toUpperCase();
+}
+
 function abbreviateName(words: string[]): string {
-  const [firstWord = '', ...otherWords] = words.filter((word) => LETTER_OR_DIGIT_PATTERN.test(word));
-  const initial = otherWords.flatMap((word) => LETTER_PATTERN.exec(word)?.[0] ?? []).pop();
-  return initial ? `${firstWord} ${initial.toUpperCase()}.` : firstWord;
+  const nameWords = words.filter((word) => LETTER_OR_DIGIT_PATTERN.test(word));
+  const givenWordCount = BOUND_WORDS.includes(nameWords[0] ?? '') ? 2 : 1;
+  const givenName = nameWords.slice(0, givenWordCount).join(' ');
+  const initial = nameWords.slice(givenWordCount).map(findInitial).filter(Boolean).pop();
+  return initial ? `${givenName} ${initial}.` : givenName;
 }
 
 /** Returns what a display may show or say of `customerName`, or null for no name. Masking twice changes nothing. */
