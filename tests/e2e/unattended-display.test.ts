@@ -162,7 +162,7 @@ for (const [description, deviceClockOffsetMs] of [
 
     await seedWaitingTickets(organisation, [{ waitedMinutes: 7.2 }]);
 
-    await expect(display.page.getByTestId('waiting-ticket')).toContainText(/(?<!\d)7\s*min/);
+    await expect(display.page.getByTestId('waiting-ticket').getByText('7 min', { exact: true })).toBeVisible();
     await expectSpokenCodes(display, [await display.storeCall()]);
   });
 }
