@@ -47,22 +47,13 @@ export function removeNamePlaceholder(template: string): string {
     .replace(/^[\s,،:;.!–—-]+/, '');
 }
 
-function findTemplateIssue(template: string): { message: string; params: Record<string, string> } | null {
+/** Returns the params of the first issue. The issue has no `message`, which would override the form's translation. */
+function findIssueParams(template: string): Record<string, string> | null {
   const placeholder = BRACED_TEXT_PATTERN.exec(template.replace(KNOWN_PLACEHOLDER_PATTERN, ' '))?.[0];
-  if (placeholder !== undefined) {
-    const params = { messageKey: 'management.template.unknownPlaceholder', placeholder };
-    return { message: `Template has the unknown placeholder ${placeholder}`, params };
-  }
-  if (!template.includes('{room}')) {
-    return { message: 'Template lacks {room}', params: { messageKey: 'management.template.missingRoom' } };
-  }
-  if (!template.includes('{name}') && !template.includes('{code}')) {
-    return {
-      message: 'Template lacks {name} and {code}',
-      params: { messageKey: 'management.template.missingSubject' },
-    };
-  }
-  return null;
+  if (placeholder !== undefined) return { messageKey: 'management.template.unknownPlaceholder', placeholder };
+  if (!template.includes('{room}')) return { messageKey: 'management.template.missingRoom' };
+  const hasSubject = template.includes('{name}') || template.includes('{code}');
+  return hasSubject ? null : { messageKey: 'management.template.missingSubject' };
 }
 
 /** A template as an admin types it. `{ Room }` becomes `{room}`, and empty selects the language's default. */
@@ -71,6 +62,6 @@ export const phraseTemplateSchema = z
   .overwrite(normalizeTemplate)
   .max(MAX_TEMPLATE_LENGTH, { abort: true })
   .superRefine((template, context) => {
-    const issue = template === '' ? null : findTemplateIssue(template);
-    if (issue) context.addIssue({ code: 'custom', ...issue });
+    const params = template === '' ? null : findIssueParams(template);
+    if (params) context.addIssue({ code: 'custom', params });
   });
