@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { createFakeServices, UNIT_ID } from '../../../tests/support/fake-services';
+import { pressTexts } from '../../../tests/support/press-texts';
 import { renderApp } from '../../../tests/support/render-app';
 import { getLanguageStore } from './language-store';
 
@@ -8,14 +9,6 @@ async function renderAccount(options) {
   const services = createFakeServices(options);
   await renderApp(services, '/account');
   return services;
-}
-
-/** A sheet follows the screen, so its control is the last one with a text that both have. */
-async function pressTexts(...texts) {
-  for (const text of texts) {
-    const elements = await screen.findAllByText(text);
-    await act(async () => fireEvent.press(elements.at(-1)));
-  }
 }
 
 test('shows who is signed in', async () => {

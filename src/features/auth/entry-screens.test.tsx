@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppError } from '@/domain/app-error';
 
 import { createFakeServices, ORG_ID } from '../../../tests/support/fake-services';
+import { pressTexts } from '../../../tests/support/press-texts';
 import { renderApp } from '../../../tests/support/render-app';
 
 const NEW_ACCOUNT = { uid: 'new-user', email: 'sam@example.com', isEmailVerified: false };
@@ -23,15 +24,10 @@ async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function submitCredentials(buttonName, email, password) {
   await fillField('Email', email);
   await fillField('Password', password);
-  await pressButton(buttonName);
+  await pressTexts(buttonName);
 }
 
 describe('Sign-in', () => {
@@ -69,8 +65,8 @@ describe('Sign-in', () => {
     const services = await renderSignedOut('/');
     await fillField('Email', 'sam+desk@example.com');
 
-    await pressButton('Forgot your password?');
-    await pressButton('Send link');
+    await pressTexts('Forgot your password?');
+    await pressTexts('Send link');
 
     expect(await screen.findByText('Check your inbox')).toBeOnTheScreen();
     expect(services.auth.sendPasswordResetEmail).toHaveBeenCalledWith('sam+desk@example.com', 'en');
@@ -110,7 +106,7 @@ describe('Welcome', () => {
   test('says when the email is not verified yet', async () => {
     await renderWelcome(NEW_ACCOUNT);
 
-    await pressButton('I’ve opened the link');
+    await pressTexts('I’ve opened the link');
 
     expect(await screen.findByText(/^Not verified yet/)).toBeOnTheScreen();
   });
@@ -130,7 +126,7 @@ describe('Welcome', () => {
     await renderWelcome({ ...NEW_ACCOUNT, isEmailVerified: true }, { handlers: { createOrganisation } });
 
     await fillField('Organisation name', 'Harbour Health');
-    await pressButton('Create organisation');
+    await pressTexts('Create organisation');
 
     expect(await screen.findByText(/^This email isn’t allowed to create an organisation/)).toBeOnTheScreen();
   });

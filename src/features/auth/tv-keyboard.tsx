@@ -11,13 +11,12 @@ import { useLocale } from '@/i18n';
 import { colors } from '@/theme';
 
 import { KEYBOARD_ROWS, type KeyboardLayout } from './keyboard-layouts';
+import { LEFT_TO_RIGHT_PROPS } from './left-to-right';
 
 const KEY_RADIUS = 14;
 const DOMAIN_SUFFIX = '.com';
 /** Near the center, so that the first character takes few moves. */
 const INITIAL_KEY = { rowIndex: 2, columnIndex: 4 };
-/** A Latin keyboard keeps its order in a right-to-left language. Yoga reads the style, the web reads `dir`. */
-const LEFT_TO_RIGHT_PROPS = { style: { direction: 'ltr' }, dir: 'ltr' } as const;
 
 const KEY_TONES = {
   plain: { backgroundColor: colors.border, foreground: 'textPrimary' },

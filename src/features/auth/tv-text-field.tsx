@@ -7,6 +7,7 @@ import { TvText } from '@/components/tv/tv-text';
 import { colors } from '@/theme';
 
 import type { Credentials } from './credential-schemas';
+import { LEFT_TO_RIGHT_PROPS } from './left-to-right';
 
 interface TvTextFieldProps {
   control: Control<Credentials>;
@@ -29,10 +30,12 @@ export function TvTextField({ control, name, label, isMasked, isEditing, ...prop
         {label}
       </TvText>
       <TvPressable aria-label={label} aria-valuetext={text} style={styles.frame} {...props}>
-        <TvText size={34} numberOfLines={1} ellipsizeMode="head" style={styles.value}>
-          {text}
-        </TvText>
-        {isEditing && <View style={styles.caret} />}
+        <View {...LEFT_TO_RIGHT_PROPS} style={[LEFT_TO_RIGHT_PROPS.style, styles.content]}>
+          <TvText size={34} numberOfLines={1} ellipsizeMode="head" style={styles.value}>
+            {text}
+          </TvText>
+          {isEditing && <View style={styles.caret} />}
+        </View>
       </TvPressable>
     </View>
   );
@@ -40,14 +43,8 @@ export function TvTextField({ control, name, label, isMasked, isEditing, ...prop
 
 const useStyles = createTvStyles({
   field: { gap: 14 },
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    height: 92,
-    paddingHorizontal: 28,
-    backgroundColor: colors.surfaceRaised,
-  },
+  frame: { justifyContent: 'center', height: 92, backgroundColor: colors.surfaceRaised },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 28 },
   value: { flexShrink: 1 },
   caret: { width: 5, height: 38, backgroundColor: colors.accent },
 });

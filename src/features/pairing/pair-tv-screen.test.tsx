@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppError } from '@/domain/app-error';
 
 import { createFakeServices, UNIT_ID } from '../../../tests/support/fake-services';
+import { pressTexts } from '../../../tests/support/press-texts';
 import { renderApp } from '../../../tests/support/render-app';
 
 let approveDeviceCode;
@@ -16,13 +17,6 @@ async function renderPairTv(path = '/pair?code=WDJB-MJHT') {
   await screen.findByText('Riverside Clinic');
 }
 
-async function pressTexts(...texts) {
-  for (const text of texts) {
-    const element = await screen.findByText(text);
-    await act(async () => fireEvent.press(element));
-  }
-}
-
 test("approves a typed code for the staff member's unit", async () => {
   await renderPairTv('/pair');
   fireEvent.changeText(screen.getByLabelText('Code on the TV'), 'wdjb mjht');
@@ -31,6 +25,17 @@ test("approves a typed code for the staff member's unit", async () => {
 
   expect(await screen.findByText('“Waiting room TV” is paired')).toBeOnTheScreen();
   expect(approveDeviceCode).toHaveBeenCalledWith({ code: 'WDJBMJHT', name: 'Waiting room TV', unit_id: UNIT_ID });
+});
+
+test('waits for the units before it shows the form', async () => {
+  const services = createFakeServices();
+  services.database.setOnline(false);
+  await renderApp(services, '/pair');
+  expect(screen.queryByText('Continue')).toBeNull();
+
+  await act(async () => services.database.setOnline(true));
+
+  expect(await screen.findByText('Continue')).toBeOnTheScreen();
 });
 
 test('approves nothing before the confirmation', async () => {

@@ -8,12 +8,13 @@ import { FormTextField } from '@/components/form-text-field';
 import { ListGroup } from '@/components/list';
 import { FormScreen } from '@/components/screen';
 import { SelectRow } from '@/components/select-row';
-import { EmptyState } from '@/components/state-views';
+import { EmptyState, ErrorState, LoadingState } from '@/components/state-views';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { getErrorReason } from '@/domain/app-error';
 import type { ParsedCallableInput } from '@/domain/callables';
 import { pairingContracts } from '@/domain/callables/pairing';
 import { formatDeviceCode } from '@/domain/device-code';
+import type { Unit } from '@/domain/documents';
 import { leaveScreen } from '@/features/auth/leave-screen';
 import { useStaffUnit } from '@/features/units/use-staff-unit';
 import { getErrorMessage, useLocale } from '@/i18n';
@@ -23,14 +24,19 @@ type Approval = ParsedCallableInput<'approveDeviceCode'>;
 
 const formSchema = pairingContracts.approveDeviceCode.input.omit({ unit_id: true });
 
-function PairTvForm({ initialCode, onPaired }: { initialCode: string; onPaired: (approval: Approval) => void }) {
+interface PairTvFormProps {
+  initialCode: string;
+  units: Unit[];
+  initialUnitId: string | null;
+  onPaired: (approval: Approval) => void;
+}
+
+function PairTvForm({ initialCode, units, initialUnitId, onPaired }: PairTvFormProps) {
   const { t } = useLocale();
-  const { units, unit: staffUnit } = useStaffUnit();
   const form = useSchemaForm(formSchema, { code: initialCode, name: t('pairing.form.defaultName') });
-  const [chosenUnitId, setChosenUnitId] = useState<string | null>();
+  const [unitId, setUnitId] = useState(initialUnitId);
   const [pendingApproval, setPendingApproval] = useState<Approval | null>(null);
   const approveCode = useCallableMutation('approveDeviceCode');
-  const unitId = chosenUnitId === undefined ? (staffUnit?.id ?? null) : chosenUnitId;
 
   const submitForm = form.handleSubmit((values) => {
     Keyboard.dismiss();
@@ -50,11 +56,7 @@ function PairTvForm({ initialCode, onPaired }: { initialCode: string; onPaired: 
   }
 
   return (
-    <FormScreen
-      title={t('pairing.title')}
-      onBack={leaveScreen}
-      footer={<Button label={t('pairing.form.submit')} onPress={submitForm} />}
-    >
+    <>
       <AppText color="textSecondary">{t('pairing.form.introduction')}</AppText>
       <FormTextField
         control={form.control}
@@ -83,13 +85,14 @@ function PairTvForm({ initialCode, onPaired }: { initialCode: string; onPaired: 
           title={t('pairing.form.unit')}
           icon="business-outline"
           options={[
-            ...(units ?? []).map((unit) => ({ value: unit.id, label: unit.name, description: unit.city })),
+            ...units.map((unit) => ({ value: unit.id, label: unit.name, description: unit.city })),
             { value: null, label: t('pairing.form.chooseOnTv') },
           ]}
           value={unitId}
-          onChange={setChosenUnitId}
+          onChange={setUnitId}
         />
       </ListGroup>
+      <Button label={t('pairing.form.submit')} onPress={submitForm} />
       {pendingApproval && (
         <ConfirmSheet
           title={t('pairing.confirm.title', { name: pendingApproval.name })}
@@ -105,13 +108,28 @@ function PairTvForm({ initialCode, onPaired }: { initialCode: string; onPaired: 
           </AppText>
         </ConfirmSheet>
       )}
-    </FormScreen>
+    </>
+  );
+}
+
+function PairedState({ approval, onPairAnother }: { approval: Approval; onPairAnother: () => void }) {
+  const { t } = useLocale();
+  return (
+    <EmptyState
+      icon="checkmark"
+      title={t('pairing.success.title', { name: approval.name })}
+      message={t(approval.unit_id ? 'pairing.success.withUnit' : 'pairing.success.withoutUnit')}
+    >
+      <Button label={t('common.done')} onPress={leaveScreen} />
+      <LinkButton label={t('pairing.success.pairAnother')} onPress={onPairAnother} />
+    </EmptyState>
   );
 }
 
 /** Approves the code on a TV. `linkedCode` comes from the QR code's deep link, and may be empty. */
 export function PairTvScreen({ linkedCode }: { linkedCode: string }) {
   const { t } = useLocale();
+  const { units, unit, error, retry } = useStaffUnit();
   const [initialCode, setInitialCode] = useState(linkedCode);
   const [approval, setApproval] = useState<Approval | null>(null);
 
@@ -120,17 +138,17 @@ export function PairTvScreen({ linkedCode }: { linkedCode: string }) {
     setApproval(null);
   }
 
-  if (!approval) return <PairTvForm initialCode={initialCode} onPaired={setApproval} />;
+  function renderContent() {
+    if (approval) return <PairedState approval={approval} onPairAnother={pairAnotherTv} />;
+    if (!units) return error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
+    return (
+      <PairTvForm initialCode={initialCode} units={units} initialUnitId={unit?.id ?? null} onPaired={setApproval} />
+    );
+  }
+
   return (
     <FormScreen title={t('pairing.title')} onBack={leaveScreen}>
-      <EmptyState
-        icon="checkmark"
-        title={t('pairing.success.title', { name: approval.name })}
-        message={t(approval.unit_id ? 'pairing.success.withUnit' : 'pairing.success.withoutUnit')}
-      >
-        <Button label={t('common.done')} onPress={leaveScreen} />
-        <LinkButton label={t('pairing.success.pairAnother')} onPress={pairAnotherTv} />
-      </EmptyState>
+      {renderContent()}
     </FormScreen>
   );
 }

@@ -65,6 +65,6 @@ export function TvPairingPanel({ state }: { state: PairingState }) {
 }
 
 const useStyles = createTvStyles({
-  panel: { alignItems: 'center', gap: 26 },
-  instructions: { maxWidth: 700, paddingHorizontal: 36 },
+  panel: { alignItems: 'center', gap: 24 },
+  instructions: { maxWidth: 860, paddingHorizontal: 36 },
 });
