@@ -17,15 +17,12 @@ beforeEach(() => {
   startMs = Date.now();
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 /** Makes one attempt at each offset from the start, and returns whether each was allowed. */
 async function attemptAt(offsetsMs, limit = LIMIT) {
   const results = [];
   for (const offsetMs of offsetsMs) {
-    jest.spyOn(Date, 'now').mockReturnValue(startMs + offsetMs);
     results.push(
-      await consumeRateLimit(limit, subject).then(
+      await consumeRateLimit(limit, subject, startMs + offsetMs).then(
         () => 'allowed',
         (error) => error.reason,
       ),
@@ -50,5 +47,5 @@ test('never blocks displays that each renew their code once a lifetime', async (
   const limit = { ...DEVICE_CODE_START_LIMIT, maxCount: displayCount + 1 };
   const offsetsMs = Array.from({ length: 12 }, (_value, index) => (index * DEVICE_CODE_LIFETIME_MS) / displayCount);
 
-  expect(await attemptAt(offsetsMs, limit)).not.toContain('rate_limited');
+  expect(await attemptAt(offsetsMs, limit)).toEqual(offsetsMs.map(() => 'allowed'));
 });

@@ -21,10 +21,9 @@ function getCounterRef(limit: RateLimit, subject: string): DocumentReference {
  * Counts one attempt by `subject`, or throws `rate_limited` if `maxCount` is reached. The window starts at the
  * first attempt and restarts at the last allowed one, so a block lasts a full `windowMs`.
  */
-export async function consumeRateLimit(limit: RateLimit, subject: string): Promise<void> {
+export async function consumeRateLimit(limit: RateLimit, subject: string, nowMs = Date.now()): Promise<void> {
   const counterRef = getCounterRef(limit, subject);
   await getDatabase().runTransaction(async (transaction) => {
-    const nowMs = Date.now();
     const stored = (await transaction.get(counterRef)).data() as { count: number; expires_at: Timestamp } | undefined;
     const current = stored && stored.expires_at.toMillis() > nowMs ? stored : undefined;
     const count = (current?.count ?? 0) + 1;
