@@ -14,7 +14,7 @@ import { formatMinutesAndSeconds } from '@/time-format';
 import { findServicePoint, formatServicePoint, formatWaitMinutes, type QueueView } from './queue-view';
 import type { TicketActions } from './use-ticket-actions';
 
-/** A longer code is set in a smaller size, so that it fits a narrow phone. */
+/** A longer code is set in a smaller size above the name, so that it fits a narrow phone. */
 const MAX_HERO_CODE_LENGTH = 5;
 
 function formatElapsedTime(startMs: number, nowMs: number, t: Translate): string {
@@ -46,6 +46,7 @@ interface CurrentTicketCardProps {
 export function CurrentTicketCard({ ticket, view, actions }: CurrentTicketCardProps) {
   const { t } = useLocale();
   const isCalled = ticket.status === 'called';
+  const isLongCode = ticket.code.length > MAX_HERO_CODE_LENGTH;
   const servicePoint = findServicePoint(view, ticket);
   const waitMinutes = getElapsedMinutes(ticket.created_at, ticket.called_at ?? ticket.created_at);
   const waitText = t('queue.current.waited', { time: formatWaitMinutes(waitMinutes, t) });
@@ -62,8 +63,8 @@ export function CurrentTicketCard({ ticket, view, actions }: CurrentTicketCardPr
       </View>
       <View style={styles.body}>
         <View style={styles.identity}>
-          <AppText variant={ticket.code.length > MAX_HERO_CODE_LENGTH ? 'title' : 'hero'}>{ticket.code}</AppText>
-          <View style={styles.customer}>
+          <AppText variant={isLongCode ? 'title' : 'hero'}>{ticket.code}</AppText>
+          <View style={[styles.customer, isLongCode && styles.stackedCustomer]}>
             <AppText weight="semibold" color={ticket.customer_name ? 'textPrimary' : 'textSecondary'}>
               {ticket.customer_name ?? t('common.noName')}
             </AppText>
@@ -117,7 +118,8 @@ const styles = StyleSheet.create({
   statusLabel: { flex: 1, paddingVertical: spacing.sm },
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
   identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
-  customer: { flexGrow: 1, flexShrink: 1, flexBasis: 160, alignItems: 'flex-start' },
+  customer: { flexGrow: 1, flexShrink: 1, flexBasis: 140, alignItems: 'flex-start' },
+  stackedCustomer: { flexBasis: '100%' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -58,13 +58,11 @@ function WaitingHeading({ tickets, nowMs, onSearch }: { tickets: Ticket[]; nowMs
         <AppText role="heading" variant="label">
           {t('queue.waiting.title', { total: tickets.length })}
         </AppText>
-        {tickets.length > 0 && (
-          <AppText variant="caption">
-            {t('queue.waiting.longest', { time: formatWaitMinutes(getElapsedMinutes(earliestArrivalMs, nowMs), t) })}
-          </AppText>
-        )}
+        <AppText variant="caption">
+          {t('queue.waiting.longest', { time: formatWaitMinutes(getElapsedMinutes(earliestArrivalMs, nowMs), t) })}
+        </AppText>
       </View>
-      {tickets.length > 0 && <IconButton icon="search" label={t('queue.waiting.search')} onPress={onSearch} />}
+      <IconButton icon="search" label={t('queue.waiting.search')} onPress={onSearch} />
     </View>
   );
 }
@@ -117,7 +115,7 @@ export function WaitingList({ listRef, searchQuery, onSearchQueryChange, header,
         ListHeaderComponent={
           <>
             {header}
-            {searchQuery === null && (
+            {searchQuery === null && waitingTickets.length > 0 && (
               <WaitingHeading tickets={waitingTickets} nowMs={props.nowMs} onSearch={() => onSearchQueryChange('')} />
             )}
           </>

@@ -53,25 +53,27 @@ export function TicketRow({ ticket, servicePoint, nowMs, isBusy, style, onPress 
       style={[styles.row, style]}
       onPress={onPress}
     >
-      <AppText weight="extrabold" maxFontSizeMultiplier={1.3} style={styles.code}>
-        {ticket.code}
-      </AppText>
-      <View style={styles.details}>
-        <AppText color={ticket.customer_name ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
-          {name}
+      <View style={styles.identity}>
+        <AppText weight="extrabold" maxFontSizeMultiplier={1.3} style={styles.code}>
+          {ticket.code}
         </AppText>
-        {tags.length > 0 && (
-          <View style={styles.tags}>
-            {tags.map(({ icon, label, color }) => (
-              <View key={icon} style={styles.tag}>
-                <Icon name={icon} size={13} color={color} />
-                <AppText variant="caption" color={color} style={styles.tagLabel}>
-                  {label}
-                </AppText>
-              </View>
-            ))}
-          </View>
-        )}
+        <View style={styles.details}>
+          <AppText color={ticket.customer_name ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
+            {name}
+          </AppText>
+          {tags.length > 0 && (
+            <View style={styles.tags}>
+              {tags.map(({ icon, label, color }) => (
+                <View key={icon} style={styles.tag}>
+                  <Icon name={icon} size={13} color={color} />
+                  <AppText variant="caption" color={color} style={styles.tagLabel}>
+                    {label}
+                  </AppText>
+                </View>
+              ))}
+            </View>
+          )}
+        </View>
       </View>
       <AppText variant="caption" maxFontSizeMultiplier={1.3}>
         {statusText}
@@ -95,8 +97,10 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingEnd: spacing.md,
   },
+  // The details wrap below a code that would leave them too little width.
+  identity: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   code: { minWidth: 46 },
-  details: { flex: 1, alignItems: 'flex-start' },
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 110, alignItems: 'flex-start' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, maxWidth: '100%' },
   tag: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   tagLabel: { flexShrink: 1 },
