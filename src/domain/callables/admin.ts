@@ -22,14 +22,13 @@ const codePrefixSchema = z
   .string()
   .overwrite(normalizeTicketCode)
   .refine((prefix) => /^[A-Z]{0,3}$/.test(prefix), {
-    error: 'Expected at most 3 letters from A to Z',
     params: { messageKey: 'management.unit.invalidPrefix' },
   });
 
 export const unitFieldsSchema = z.object({
   name: buildTextSchema(MAX_NAME_LENGTH).min(1),
   city: buildTextSchema(MAX_NAME_LENGTH),
-  timezone: z.string().refine(isValidTimezone, 'Expected an IANA time zone name'),
+  timezone: z.string().refine(isValidTimezone),
   code_prefix: codePrefixSchema,
   priority_offset_minutes: z.int().min(0).max(MAX_PRIORITY_OFFSET_MINUTES),
 });

@@ -4,6 +4,7 @@ import { ConfirmSheet } from '@/components/confirm-sheet';
 import { SheetRows } from '@/components/sheet';
 import { SwitchRow } from '@/components/switch-row';
 import type { StaffUser } from '@/domain/documents';
+import { compareLabels } from '@/domain/text';
 import { useStaffUser } from '@/features/auth/use-session';
 import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
@@ -47,7 +48,10 @@ export function RemoveMemberSheet({ member, pairedDisplays, onClose }: RemoveMem
         <SheetRows>
           <SwitchRow
             title={t('management.team.removeTvs')}
-            subtitle={pairedDisplays.map((display) => display.name).join(' · ')}
+            subtitle={pairedDisplays
+              .map((display) => display.name)
+              .sort(compareLabels)
+              .join(' · ')}
             isOn={removesDisplays}
             onChange={setRemovesDisplays}
           />

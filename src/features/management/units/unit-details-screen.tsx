@@ -53,20 +53,18 @@ function UnitEditor({ unit, settings }: Partial<UnitData>) {
       mutation={mutation}
       onSave={saveUnit}
     >
-      <Section>
-        <FormTextField
-          control={form.control}
-          name="name"
-          label={t('management.unit.name')}
-          hint={t('management.unit.nameHint')}
-          autoFocus={!unit}
-          autoCapitalize="words"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('city')}
-        />
-        <FormTextField control={form.control} name="city" label={t('management.unit.city')} autoCapitalize="words" />
-      </Section>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('management.unit.name')}
+        hint={t('management.unit.nameHint')}
+        autoFocus={!unit}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('city')}
+      />
+      <FormTextField control={form.control} name="city" label={t('management.unit.city')} autoCapitalize="words" />
       <Section note={t('management.unit.timezoneNote')}>
         <ListGroup>
           <TimezoneRow
