@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '@/i18n';
@@ -21,6 +21,13 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+// Not an `entering` animation: in a browser that hides the view at mount, when a field's `autoFocus` runs.
+const OPENING_ANIMATION = {
+  animationName: { from: { opacity: 0, transform: [{ translateY: spacing.xl }] } },
+  animationDuration: 200,
+  animationTimingFunction: 'ease-out',
+} as const;
+
 /**
  * A bottom sheet on a phone and a centered dialog on wider windows. It is open while mounted.
  * iOS presents one Modal at a time per parent, so render a second sheet inside the first or in place of it.
@@ -28,6 +35,7 @@ export interface SheetProps {
 export function Sheet({ title, subtitle, onClose, isScrollable = true, children }: SheetProps) {
   const { t, language } = useLocale();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const isCentered = useWindowClass() !== 'phone';
   return (
     <Modal
@@ -44,11 +52,11 @@ export function Sheet({ title, subtitle, onClose, isScrollable = true, children 
           style={[styles.container, { paddingTop: insets.top + spacing.xl }, isCentered && styles.centeredContainer]}
         >
           <Animated.View
-            entering={FadeInDown.duration(200)}
             style={[
               styles.sheet,
               isCentered ? styles.dialog : { paddingBottom: insets.bottom },
               !isScrollable && styles.fullHeight,
+              !isMotionReduced && OPENING_ANIMATION,
             ]}
           >
             <View style={styles.header}>
