@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '@/i18n';
@@ -23,8 +23,8 @@ export interface SheetProps {
 
 // Not an `entering` animation: in a browser that hides the view at mount, when a field's `autoFocus` runs.
 const OPENING_ANIMATION = {
-  animationName: { from: { opacity: 0, transform: [{ translateY: spacing.xl }] } },
-  animationDuration: 200,
+  animationName: { from: { opacity: 0 } },
+  animationDuration: 150,
   animationTimingFunction: 'ease-out',
 } as const;
 
@@ -35,7 +35,6 @@ const OPENING_ANIMATION = {
 export function Sheet({ title, subtitle, onClose, isScrollable = true, children }: SheetProps) {
   const { t, language } = useLocale();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const isCentered = useWindowClass() !== 'phone';
   return (
     <Modal
@@ -56,7 +55,7 @@ export function Sheet({ title, subtitle, onClose, isScrollable = true, children 
               styles.sheet,
               isCentered ? styles.dialog : { paddingBottom: insets.bottom },
               !isScrollable && styles.fullHeight,
-              !isMotionReduced && OPENING_ANIMATION,
+              OPENING_ANIMATION,
             ]}
           >
             <View style={styles.header}>
