@@ -33,10 +33,10 @@ export function HistoryRow({ ticket, servicePointLabel, timezone, isFirst, isLas
         {ticket.code}
       </AppText>
       <View style={styles.texts}>
-        <AppText color={ticket.customer_name ? 'textPrimary' : 'textSecondary'} numberOfLines={1}>
+        <AppText color={ticket.customer_name ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="caption" numberOfLines={1}>
+        <AppText variant="caption" numberOfLines={2}>
           {details}
         </AppText>
       </View>
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   firstRow: { borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
   lastRow: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
   code: { minWidth: 48 },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignItems: 'flex-start' },
 });

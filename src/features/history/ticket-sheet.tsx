@@ -90,11 +90,8 @@ export function TicketSheet({ timezone, ...props }: TicketSheetProps) {
   }
 
   return (
-    <Sheet
-      title={[ticket.code, ticket.customer_name].filter(Boolean).join(' · ')}
-      subtitle={details.filter(Boolean).join(' · ')}
-      onClose={onClose}
-    >
+    <Sheet title={ticket.code} subtitle={details.filter(Boolean).join(' · ')} onClose={onClose}>
+      {!!ticket.customer_name && <AppText weight="semibold">{ticket.customer_name}</AppText>}
       {timeline && <TimelineView entries={timeline} timezone={timezone} />}
       {!timeline && (error ? <ErrorState error={error} onRetry={retryListeners} /> : <LoadingState />)}
       {timeline && canBringBack && <BringBackActions {...props} />}

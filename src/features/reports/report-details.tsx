@@ -1,22 +1,12 @@
-import { ListGroup, ListRow } from '@/components/list';
-import type { Figures, Report } from '@/domain/callables/reports';
-import { useLocale, type Translate } from '@/i18n';
+import { ListGroup } from '@/components/list';
+import type { Report } from '@/domain/callables/reports';
+import { useLocale } from '@/i18n';
 import { formatShortDate } from '@/time-format';
 
 import { BarChart, type Bar } from './bar-chart';
 import { FigureCards } from './figure-cards';
-import { formatDuration, formatHour, selectChartHours } from './report-format';
-
-function describeServicePoint(figures: Figures, t: Translate): string {
-  const { average_service_ms, average_wait_ms, no_show_count } = figures;
-  return [
-    average_service_ms !== null && t('reports.serviceEach', { duration: formatDuration(average_service_ms, t) }),
-    t('reports.waitEach', { duration: formatDuration(average_wait_ms, t) }),
-    no_show_count > 0 && t('reports.noShowCount', { value: no_show_count }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
+import { formatHour, selectChartHours } from './report-format';
+import { ServicePointRow } from './service-point-row';
 
 export function ReportDetails({ report }: { report: Report }) {
   const { t, language } = useLocale();
@@ -38,12 +28,7 @@ export function ReportDetails({ report }: { report: Report }) {
       {report.service_points.length > 0 && (
         <ListGroup>
           {report.service_points.map((figures) => (
-            <ListRow
-              key={figures.id}
-              title={figures.label}
-              subtitle={describeServicePoint(figures, t)}
-              value={t('reports.servedCount', { value: figures.served_count })}
-            />
+            <ServicePointRow key={figures.id} figures={figures} />
           ))}
         </ListGroup>
       )}

@@ -1,4 +1,5 @@
 import type { Report } from '@/domain/callables/reports';
+import { formatWaitMinutes } from '@/features/queue/queue-view';
 import type { Translate } from '@/i18n';
 
 const MIN_CHART_HOUR_COUNT = 8;
@@ -8,9 +9,7 @@ export function formatDuration(durationMs: number | null, t: Translate): string 
   if (durationMs === null) return '–';
   const seconds = Math.round(durationMs / 1000);
   if (seconds < 60) return t('common.seconds', { value: seconds });
-  const minutes = Math.round(seconds / 60);
-  if (minutes < 60) return t('common.minutes', { value: minutes });
-  return t('reports.hoursAndMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+  return formatWaitMinutes(Math.round(seconds / 60), t);
 }
 
 /** Formats as "09:00". */
