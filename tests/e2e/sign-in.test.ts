@@ -30,6 +30,7 @@ test('acceptance 2: the D-pad alone signs in and reaches the Unit picker', async
   await signInWithRemote(page, organisation.operator);
 
   await expect(page.getByRole('heading', { name: 'Choose a unit' })).toBeVisible();
+  await expect(page.getByText('Test Clinic')).toBeVisible();
   expect(await createRemoteDriver(page).listReachableControls()).toEqual(['Sign out', 'Test Clinic, Lisbon']);
 });
 
