@@ -129,9 +129,8 @@ for (const language of Object.keys(SAMPLES)) {
 
   test(`staff preview in ${language}`, async ({ openPhone }) => {
     const organisation = await createBusyOrganisation(language);
-    const page = await openPhone({ user: organisation.operator });
-    await expect(page).toHaveURL(/queue/);
-    await page.goto(new URL(`/preview?unit=${organisation.unit.id}`, page.url()).href);
+    const page = await openPhone({ user: organisation.operator, path: '/account' });
+    await page.getByRole('button', { name: /Preview/ }).click();
     await waitUntilLive(page);
     await expect(page.getByTestId('news-band')).toBeVisible();
     await saveScreenshots(page, `preview-${language}`, TOUCH_VIEWPORTS);

@@ -22,8 +22,13 @@ const NON_LATIN_LINE_HEIGHT_RATIO = 1.4;
 
 const SIZE_STEP = 2;
 const SMALLEST_SIZE = 12;
-/** A word is split across lines only if keeping it whole needs a smaller size than this. */
-const MIN_WHOLE_WORD_SIZE = 56;
+const MIN_READABLE_SIZE = 26;
+/** A word is split across lines only if keeping it whole needs less than this share of `maxSize`. */
+const MIN_WHOLE_WORD_RATIO = 0.18;
+/** One line is preferred while it keeps this share of the size that wrapping allows. */
+const MIN_SINGLE_LINE_RATIO = 0.65;
+/** Spaces, and the scripts that wrap between any two characters. */
+const BREAK_PATTERN = /[ \u0e00-\u0e7f\u2e80-\u9fff]/;
 
 export interface TextBox {
   width: number;
@@ -66,16 +71,22 @@ function countLines(wordWidthsEm: number[], lineWidthEm: number): number {
   return lineCount;
 }
 
-/** Returns the largest font size at which `text`, wrapped, fits the box. It needs no layout pass. */
-export function fitFontSize(text: string, { width, height, maxSize, minSize = SMALLEST_SIZE }: TextBox): number {
+function fitWrappedFontSize(text: string, { width, height, maxSize, minSize = SMALLEST_SIZE }: TextBox): number {
   const wordWidthsEm = text.split(' ').map((word) => estimateTextWidth(word, 1));
   const lineHeightRatio = getLineHeightRatio(text);
-  const wholeWordSize = Math.floor(width / Math.max(...wordWidthsEm));
-  const largestSize = Math.min(maxSize, Math.max(wholeWordSize, MIN_WHOLE_WORD_SIZE));
+  const wholeWordSize = Math.min(...text.split(BREAK_PATTERN).map((word) => fitLineFontSize(word, width, maxSize)));
+  const largestSize = Math.max(wholeWordSize, MIN_READABLE_SIZE, maxSize * MIN_WHOLE_WORD_RATIO);
   for (let size = largestSize; size > minSize; size -= SIZE_STEP) {
     if (countLines(wordWidthsEm, width / size) * size * lineHeightRatio <= height) return size;
   }
   return minSize;
+}
+
+/** Returns a font size at which `text` fits `box`, on one line or wrapped. It needs no layout pass. */
+export function fitFontSize(text: string, box: TextBox): number {
+  const wrappedSize = fitWrappedFontSize(text, box);
+  const lineSize = fitLineFontSize(text, box.width, wrappedSize);
+  return lineSize >= Math.max(wrappedSize * MIN_SINGLE_LINE_RATIO, MIN_READABLE_SIZE) ? lineSize : wrappedSize;
 }
 
 /** Returns the largest font size, up to `maxSize`, at which `text` fits `width` on one line. */

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { estimateTextWidth } from '@/components/tv/text-fit';
 import { createTvStyles } from '@/components/tv/tv-canvas';
 import { useContentSize } from '@/components/tv/tv-screen';
 import { TvIcon, TvText } from '@/components/tv/tv-text';
@@ -7,18 +8,37 @@ import { useLocale } from '@/i18n';
 
 import type { QueuedAnnouncement } from './announcement-queue';
 
-/** The canvas pixels that one pending call needs to stay readable. */
-const MIN_CALL_WIDTH = 700;
+const TEXT_SIZE = 38;
+const NARROW_TEXT_SIZE = 28;
+const MAX_TITLE_WIDTH = 420;
+/** In canvas pixels: the margins, the label and the count; and the icon and the gaps of one call. */
+const LINE_OVERHEAD_WIDTH = 340;
+const CALL_OVERHEAD_WIDTH = 110;
 
-/** The calls that play after the current one: as many as fit one line, then their count. */
+function estimateCallWidth({ ticketCode, title, servicePointLabel, isByCode }: QueuedAnnouncement): number {
+  const titleWidth = isByCode ? 0 : Math.min(MAX_TITLE_WIDTH, estimateTextWidth(title, TEXT_SIZE));
+  return CALL_OVERHEAD_WIDTH + titleWidth + estimateTextWidth(ticketCode + servicePointLabel, TEXT_SIZE);
+}
+
+/** Returns how many of `announcements` fit a line of `width`, and at least 1. */
+function countVisibleCalls(announcements: QueuedAnnouncement[], width: number): number {
+  let freeWidth = width - LINE_OVERHEAD_WIDTH;
+  for (const [index, announcement] of announcements.entries()) {
+    freeWidth -= estimateCallWidth(announcement);
+    if (freeWidth < 0) return Math.max(1, index);
+  }
+  return announcements.length;
+}
+
+/** The calls that play after the current one: as many as fit one line, then the count of the rest. */
 export function PendingCalls({ announcements }: { announcements: QueuedAnnouncement[] }) {
   const { t } = useLocale();
   const { width, isNarrow } = useContentSize();
   const styles = useStyles();
   if (announcements.length === 0) return null;
-  const visibleCount = Math.max(1, Math.floor(width / MIN_CALL_WIDTH));
+  const visibleCount = countVisibleCalls(announcements, width);
   const hiddenCount = announcements.length - visibleCount;
-  const size = isNarrow ? 28 : 38;
+  const size = isNarrow ? NARROW_TEXT_SIZE : TEXT_SIZE;
 
   return (
     <View testID="pending-calls" style={styles.line}>
@@ -31,12 +51,12 @@ export function PendingCalls({ announcements }: { announcements: QueuedAnnouncem
             {ticketCode}
           </TvText>
           {!isByCode && !isNarrow && (
-            <TvText size={size} weight="extrabold" numberOfLines={1} style={styles.text}>
+            <TvText size={size} weight="extrabold" numberOfLines={1} style={styles.title}>
               {title}
             </TvText>
           )}
           <TvIcon name="location-sharp" size={size} color="textSecondary" />
-          <TvText size={size} weight="semibold" color="textSecondary" numberOfLines={1} style={styles.text}>
+          <TvText size={size} weight="semibold" color="textSecondary" numberOfLines={1} style={styles.room}>
             {servicePointLabel}
           </TvText>
         </View>
@@ -49,5 +69,6 @@ export function PendingCalls({ announcements }: { announcements: QueuedAnnouncem
 const useStyles = createTvStyles({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 32 },
   call: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flexShrink: 1, maxWidth: 360 },
+  title: { flexShrink: 1, maxWidth: MAX_TITLE_WIDTH },
+  room: { flexShrink: 1 },
 });

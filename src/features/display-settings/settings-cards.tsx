@@ -15,6 +15,7 @@ import { colors, tvRadii } from '@/theme';
 import { useDeviceConfig } from './device-config-store';
 
 const PADDING = 32;
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 function SettingsCard({ title, children }: { title: string; children: ReactNode }) {
   const styles = useStyles();
@@ -73,7 +74,9 @@ function DashboardValue({ label, value }: { label: string; value: string }) {
 
 /** The unit's settings, which only an admin can change. */
 export function DashboardCard({ settings }: { settings: UnitSettings }) {
-  const { t } = useLocale();
+  const { t, direction } = useLocale();
+  // A template that starts with a Latin placeholder would otherwise be laid out left to right.
+  const directionMark = direction === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
   const engine = t(`settings.dashboard.${settings.tts_engine}`);
   return (
     <SettingsCard title={t('settings.dashboard.title')}>
@@ -83,7 +86,7 @@ export function DashboardCard({ settings }: { settings: UnitSettings }) {
       />
       <DashboardValue
         label={t('settings.dashboard.template')}
-        value={resolveTemplate(settings.phrase_template, settings.language)}
+        value={directionMark + resolveTemplate(settings.phrase_template, settings.language)}
       />
       <DashboardValue label={t('settings.dashboard.callMode')} value={t(`settings.dashboard.${settings.call_mode}`)} />
     </SettingsCard>

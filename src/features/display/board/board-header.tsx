@@ -35,32 +35,36 @@ function Clock({ timezone }: { timezone: string }) {
   );
 }
 
+function AudioBadge() {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const isAudioUnavailable = useDisplayState((state) => state.isAudioUnavailable);
+  if (!isAudioUnavailable) return null;
+  return (
+    <View aria-live="polite" style={[styles.indicator, styles.badge]}>
+      <TvIcon name="volume-mute-outline" size={32} color="warning" />
+      <TvText size={26} weight="semibold" color="warning">
+        {t('display.audioUnavailable')}
+      </TvText>
+    </View>
+  );
+}
+
 function BoardStatus() {
   const { t } = useLocale();
   const styles = useStyles();
   const connection = useDisplayState((state) => state.connection);
-  const isAudioUnavailable = useDisplayState((state) => state.isAudioUnavailable);
   const timezone = useDisplayState((state) => state.unit?.timezone);
   return (
     <View style={styles.status}>
-      <View style={styles.indicators}>
-        {isAudioUnavailable && (
-          <View style={[styles.indicator, styles.badge]}>
-            <TvIcon name="volume-mute-outline" size={32} color="warning" />
-            <TvText size={26} weight="semibold" color="warning">
-              {t('display.audioUnavailable')}
-            </TvText>
-          </View>
-        )}
-        <View testID="connection-status" aria-live="polite" style={styles.indicator}>
-          <View
-            testID={`connection-${connection}`}
-            style={[styles.dot, { backgroundColor: CONNECTION_COLORS[connection] }]}
-          />
-          <TvText size={28} weight="semibold" color="textSecondary">
-            {t(`common.connection.${connection}`)}
-          </TvText>
-        </View>
+      <View testID="connection-status" aria-live="polite" style={styles.indicator}>
+        <View
+          testID={`connection-${connection}`}
+          style={[styles.dot, { backgroundColor: CONNECTION_COLORS[connection] }]}
+        />
+        <TvText size={28} weight="semibold" color="textSecondary">
+          {t(`common.connection.${connection}`)}
+        </TvText>
       </View>
       {!!timezone && <Clock timezone={timezone} />}
     </View>
@@ -79,13 +83,19 @@ export function BoardHeader({ onOpenSettings, onBack }: BoardHeaderProps) {
   const isTouch = useServices().formFactor === 'touch';
   const isSingleRow = useContentSize().width >= MIN_SINGLE_ROW_WIDTH;
   const unitName = useDisplayState((state) => state.unit?.name);
+  const status = (
+    <>
+      <AudioBadge />
+      <BoardStatus />
+    </>
+  );
   return (
     <View style={isTouch && styles.touchHeader}>
       <TvHeader title={unitName ?? t('common.appName')} onBack={onBack}>
-        {isSingleRow && <BoardStatus />}
+        {isSingleRow && status}
         {isTouch && <TvIconButton icon="settings-outline" label={t('settings.title')} onPress={onOpenSettings} />}
       </TvHeader>
-      {!isSingleRow && <BoardStatus />}
+      {!isSingleRow && status}
     </View>
   );
 }
@@ -93,9 +103,9 @@ export function BoardHeader({ onOpenSettings, onBack }: BoardHeaderProps) {
 const useStyles = createTvStyles({
   touchHeader: { minHeight: TOUCH_HEADER_HEIGHT, justifyContent: 'center', gap: 8 },
   status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 40 },
-  indicators: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 32, rowGap: 8 },
   indicator: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   badge: {
+    justifyContent: 'center',
     paddingHorizontal: 20,
     paddingVertical: 8,
     borderRadius: tvRadii.pill,

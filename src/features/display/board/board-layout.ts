@@ -61,8 +61,8 @@ function divideSpace(space: number, cardCount: number): number {
 }
 
 function getBandRowHeight({ isNarrow, bandRowCount }: BoardOptions): number {
-  if (isNarrow) return 164;
-  return bandRowCount > 1 ? 78 : 96;
+  if (isNarrow) return 168;
+  return bandRowCount > 1 ? 82 : 96;
 }
 
 function getColumnHeight(options: BoardOptions): number {

@@ -24,6 +24,7 @@ const GAP = 28;
 const CAPTION_SIZE = 26;
 const CAPTION_ROW_HEIGHT = 56;
 const MAX_LABEL_WIDTH = 360;
+const MAX_NARROW_NOTICE_HEIGHT = 260;
 
 interface BandRowProps {
   label: string;
@@ -44,7 +45,7 @@ function BandRow({ label, text, time = '', height, labelColor, textColor }: Band
   const captionsWidth = labelWidth + estimateTextWidth(time, CAPTION_SIZE) + 2 * GAP;
   const textBox = {
     width: width - 2 * PADDING - (isNarrow ? 0 : captionsWidth),
-    height: height - (isNarrow ? CAPTION_ROW_HEIGHT : 0) - 4,
+    height: height - (isNarrow ? CAPTION_ROW_HEIGHT : 0) - 8,
     maxSize: isNarrow ? 32 : 40,
     minSize: 26,
   };
@@ -54,7 +55,7 @@ function BandRow({ label, text, time = '', height, labelColor, textColor }: Band
     </TvFittedText>
   );
   return (
-    <View style={[styles.row, { height: height * scale }]}>
+    <View style={[styles.row, isNarrow ? styles.narrowRow : { height: height * scale }]}>
       <View style={styles.line}>
         <TvText
           size={CAPTION_SIZE}
@@ -117,6 +118,7 @@ export function BottomBand({
   rowHeight: number;
 }) {
   const { t } = useLocale();
+  const { isNarrow } = useContentSize();
   const styles = useStyles();
   return (
     <View style={styles.band}>
@@ -125,7 +127,7 @@ export function BottomBand({
           <BandRow
             label={t('display.notice')}
             text={notice}
-            height={rowHeight}
+            height={isNarrow ? MAX_NARROW_NOTICE_HEIGHT : rowHeight}
             labelColor="accentForeground"
             textColor="accentForeground"
           />
@@ -139,6 +141,7 @@ export function BottomBand({
 const useStyles = createTvStyles({
   band: { overflow: 'hidden', borderRadius: tvRadii.card, backgroundColor: colors.surface },
   notice: { backgroundColor: colors.link },
+  narrowRow: { flexGrow: 1, paddingVertical: 12 },
   row: { justifyContent: 'center', gap: 4, paddingHorizontal: PADDING },
   line: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   label: { maxWidth: MAX_LABEL_WIDTH },

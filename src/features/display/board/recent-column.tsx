@@ -17,6 +17,8 @@ import { LatestCallCard } from './latest-call-card';
 const PADDING = 30;
 const GAP = 20;
 const TIME_WIDTH = 84;
+const MIN_CODE_WIDTH = 92;
+const MIN_NAME_WIDTH = 90;
 const MIN_LARGE_ROOM_WIDTH = 140;
 
 interface EarlierCallProps {
@@ -26,32 +28,31 @@ interface EarlierCallProps {
   height: number;
 }
 
+/** The code and the room come first: the name takes what they leave. */
 function StandardEarlierCall({ call, width, height }: EarlierCallProps) {
-  const { scale } = useTvCanvas();
   const styles = useStyles();
   const timezone = useUnitTimezone();
   const codeSize = fitLineFontSize(call.ticket_code, width * 0.3, Math.min(42, height * 0.58));
   const textSize = Math.min(34, height * 0.52);
-  const roomWidth = width - estimateTextWidth(call.ticket_code, codeSize) - TIME_WIDTH - 3 * GAP;
-  const roomSize = Math.max(26, fitLineFontSize(call.service_point_label, roomWidth, textSize));
+  const codeWidth = Math.max(MIN_CODE_WIDTH, estimateTextWidth(call.ticket_code, codeSize));
+  const freeWidth = width - codeWidth - TIME_WIDTH - 2 * GAP;
+  const roomSize = Math.max(26, fitLineFontSize(call.service_point_label, freeWidth, textSize));
+  const hasNameCell = freeWidth - GAP - estimateTextWidth(call.service_point_label, roomSize) >= MIN_NAME_WIDTH;
   return (
     <>
       <TvText size={codeSize} weight="extrabold" style={styles.code}>
         {call.ticket_code}
       </TvText>
-      <View style={styles.nameCell}>
-        <TvText size={textSize} weight="semibold" color="textSecondary" numberOfLines={1} style={styles.name}>
-          {call.customer_name}
+      <View style={[styles.details, hasNameCell && styles.detailsWithName]}>
+        {hasNameCell && (
+          <TvText size={textSize} weight="semibold" color="textSecondary" numberOfLines={1} style={styles.shrinking}>
+            {call.customer_name}
+          </TvText>
+        )}
+        <TvText size={roomSize} weight="extrabold" numberOfLines={1} style={!hasNameCell && styles.shrinking}>
+          {call.service_point_label}
         </TvText>
       </View>
-      <TvText
-        size={roomSize}
-        weight="extrabold"
-        numberOfLines={1}
-        style={{ maxWidth: roomWidth * scale, flexShrink: 1 }}
-      >
-        {call.service_point_label}
-      </TvText>
       <TvText size={28} color="textSecondary">
         {formatClockTime(call.created_at, timezone)}
       </TvText>
@@ -124,7 +125,8 @@ const useStyles = createTvStyles({
   },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: GAP },
   divider: { borderTopWidth: 2, borderColor: colors.border },
-  code: { minWidth: 92 },
-  nameCell: { flex: 1, alignItems: 'flex-start' },
-  name: { maxWidth: '100%' },
+  code: { minWidth: MIN_CODE_WIDTH },
+  details: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: GAP },
+  detailsWithName: { justifyContent: 'space-between' },
+  shrinking: { flexShrink: 1 },
 });
