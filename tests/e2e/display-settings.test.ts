@@ -88,6 +88,7 @@ test('the D-pad reaches every control, and focus survives each dialog and overla
     expect(await remote.listReachableControls()).toEqual(['Cancel', 'Sign out']);
     await remote.pressBack();
     await remote.expectFocus('Sign out');
+    await expect(page.getByTestId('focus-outline')).toHaveCount(1);
   });
 
   await test.step('call overlay', async () => {

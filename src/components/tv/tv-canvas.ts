@@ -7,7 +7,7 @@ const MIN_SCALE = 0.5;
 const MIN_COMPACT_SCALE = 0.55;
 const MAX_COMPACT_SCALE = 1;
 /** The canvas pixels across a compact window's shorter side, between the two scale limits. */
-const COMPACT_CANVAS_SIZE = 1200;
+const COMPACT_CANVAS_SIZE = 1400;
 
 export interface TvCanvas {
   /** Window points per canvas pixel. */

@@ -44,6 +44,9 @@ export function TvPressable(props: TvPressableProps) {
   // `hasTVPreferredFocus` works before the native screen is attached, but on Android it overrides `focusable`.
   const [hasInitialFocus] = useState(isTv && isActive && hasPreferredFocus);
 
+  // A control that is disabled while it has focus may get no blur event.
+  if (isFocused && !isActive) setIsFocused(false);
+
   useEffect(() => {
     if (hasPreferredFocus) registry.preferControl(controlId);
   }, [hasPreferredFocus, registry, controlId]);
@@ -78,7 +81,7 @@ export function TvPressable(props: TvPressableProps) {
       {...rest}
     >
       {children}
-      {isTv && isFocused && isActive && hasOutline && (
+      {isTv && isFocused && hasOutline && (
         <View testID="focus-outline" style={[styles.outline, { borderRadius: (radius + OUTLINE_EXTENT) * scale }]} />
       )}
     </Pressable>

@@ -69,6 +69,7 @@ export function PendingCalls({ announcements }: { announcements: QueuedAnnouncem
 const useStyles = createTvStyles({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 32 },
   call: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  title: { flexShrink: 1, maxWidth: MAX_TITLE_WIDTH },
+  // The name gives way before the room.
+  title: { flexShrink: 100, maxWidth: MAX_TITLE_WIDTH },
   room: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import type { IconName } from '@/components/icon';
 import { Toggle } from '@/components/toggle';
 import { createTvStyles, useTvCanvas } from '@/components/tv/tv-canvas';
 import { TvPressable, type TvPressableProps } from '@/components/tv/tv-pressable';
+import { useContentSize } from '@/components/tv/tv-screen';
 import { TvIcon, TvText } from '@/components/tv/tv-text';
 import { useLocale } from '@/i18n';
 import { colors, tvRadii } from '@/theme';
@@ -33,9 +34,17 @@ export function useRowStyle() {
 }
 
 /** A row that is one control, with `children` at its end. */
-export function SettingRow({ icon, label, isDestructive, children, ...props }: RowTitleProps & TvPressableProps) {
+export function SettingRow({
+  icon,
+  label,
+  isDestructive,
+  style,
+  children,
+  ...props
+}: RowTitleProps & TvPressableProps) {
+  const rowStyle = useRowStyle();
   return (
-    <TvPressable aria-label={label} style={useRowStyle()} {...props}>
+    <TvPressable aria-label={label} style={[rowStyle, style]} {...props}>
       <RowTitle icon={icon} label={label} isDestructive={isDestructive} />
       {children}
     </TvPressable>
@@ -49,9 +58,10 @@ export function ToggleRow({
 }: RowTitleProps & { isOn: boolean; onChange: (isOn: boolean) => void }) {
   const { t } = useLocale();
   const { scale } = useTvCanvas();
+  const { isNarrow } = useContentSize();
   return (
     <SettingRow role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)} {...titleProps}>
-      <TvText weight="semibold">{t(isOn ? 'settings.on' : 'settings.off')}</TvText>
+      {!isNarrow && <TvText weight="semibold">{t(isOn ? 'settings.on' : 'settings.off')}</TvText>}
       <Toggle isOn={isOn} height={50 * scale} />
     </SettingRow>
   );

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FocusScope } from '@/components/tv/focus-scope';
 import { createTvStyles, useTvCanvas } from '@/components/tv/tv-canvas';
 import { TvHeader, TvScreen, useContentSize } from '@/components/tv/tv-screen';
+import { TvScrollView } from '@/components/tv/tv-scroll-view';
 import { TvIcon, TvText } from '@/components/tv/tv-text';
 import { useBackHandler } from '@/components/tv/use-remote-control';
 import { useDisplayState } from '@/features/display/display-context';
@@ -32,7 +33,7 @@ function SettingsContent({
 }: SettingsPanelProps & { onSignOut: () => void }) {
   const { t } = useLocale();
   const { isCompact } = useTvCanvas();
-  const { width } = useContentSize();
+  const { width, isNarrow } = useContentSize();
   const styles = useStyles();
   const isTv = useServices().formFactor === 'tv';
   const unitName = useDisplayState((state) => state.unit?.name);
@@ -67,17 +68,17 @@ function SettingsContent({
   return (
     <TvScreen>
       <TvHeader title={t('settings.title')} onBack={isTv ? undefined : onClose}>
-        {isTv && (
+        {isTv && !isNarrow && (
           <TvText size={28} color="textSecondary">
             {t('settings.backHint')}
           </TvText>
         )}
       </TvHeader>
       {isCompact ? (
-        <ScrollView style={styles.body} contentContainerStyle={styles.list}>
+        <TvScrollView style={styles.body} contentContainerStyle={styles.list}>
           {rows}
           {cards}
-        </ScrollView>
+        </TvScrollView>
       ) : (
         <View style={[styles.body, styles.columns]}>
           <View style={[styles.list, styles.rows]}>{rows}</View>

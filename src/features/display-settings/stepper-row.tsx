@@ -98,9 +98,10 @@ export function StepperRow<Value>(props: StepperRowProps<Value>) {
       hasPreferredFocus={hasPreferredFocus}
       onFocusChange={setIsFocused}
       onPress={cycleValue}
+      style={isNarrow && styles.narrowRow}
       {...titleProps}
     >
-      <View style={[styles.stepper, styles.remoteStepper]}>
+      <View style={[styles.stepper, !isNarrow && styles.remoteStepper]}>
         <TvIcon name="chevron-back" size={32} color={isFirst ? 'outline' : 'textPrimary'} />
         <StepperValue valueText={valueText} meterRatio={meterRatio} />
         <TvIcon name="chevron-forward" size={32} color={isLast ? 'outline' : 'textPrimary'} />

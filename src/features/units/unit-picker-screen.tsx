@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FocusScope } from '@/components/tv/focus-scope';
 import { IdleTimeout } from '@/components/tv/idle-timeout';
@@ -8,6 +8,7 @@ import { TvButton } from '@/components/tv/tv-button';
 import { createTvStyles, useTvCanvas } from '@/components/tv/tv-canvas';
 import { TvEmptyState, TvLoadingState } from '@/components/tv/tv-empty-state';
 import { TvHeader, TvScreen } from '@/components/tv/tv-screen';
+import { TvScrollView } from '@/components/tv/tv-scroll-view';
 import { TvText } from '@/components/tv/tv-text';
 import { compareLabels } from '@/domain/text';
 import { useStaffUser } from '@/features/auth/use-session';
@@ -19,9 +20,6 @@ import { useLiveQuery } from '@/services/hooks/use-live-data';
 import { useServices } from '@/services/services-context';
 
 import { UnitRow } from './unit-row';
-
-/** Room for the focus outline, which a ScrollView would clip. */
-const OUTLINE_MARGIN = 14;
 
 function openDisplay(): void {
   router.replace('/display');
@@ -92,11 +90,11 @@ function PickerContent({ savedUnitId, onSignOut }: { savedUnitId: string | null;
             {actions}
           </View>
         )}
-        <ScrollView style={styles.scroller} contentContainerStyle={[styles.list, !isCompact && styles.centered]}>
+        <TvScrollView contentContainerStyle={[styles.list, !isCompact && styles.centered]}>
           {isCompact && introduction}
           <UnitList savedUnitId={savedUnitId} />
           {isCompact && actions}
-        </ScrollView>
+        </TvScrollView>
       </View>
     </TvScreen>
   );
@@ -121,7 +119,6 @@ const useStyles = createTvStyles({
   side: { width: 660, justifyContent: 'center' },
   introduction: { gap: 12, marginBottom: 16 },
   actions: { gap: 24, marginTop: 32 },
-  scroller: { flex: 1, marginHorizontal: -OUTLINE_MARGIN },
-  list: { flexGrow: 1, gap: 18, padding: OUTLINE_MARGIN },
+  list: { flexGrow: 1, gap: 18 },
   centered: { justifyContent: 'center' },
 });

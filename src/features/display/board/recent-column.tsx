@@ -49,7 +49,12 @@ function StandardEarlierCall({ call, width, height }: EarlierCallProps) {
             {call.customer_name}
           </TvText>
         )}
-        <TvText size={roomSize} weight="extrabold" numberOfLines={1} style={!hasNameCell && styles.shrinking}>
+        <TvText
+          size={roomSize}
+          weight="extrabold"
+          numberOfLines={1}
+          style={hasNameCell ? styles.fixed : styles.shrinking}
+        >
           {call.service_point_label}
         </TvText>
       </View>
@@ -128,5 +133,6 @@ const useStyles = createTvStyles({
   code: { minWidth: MIN_CODE_WIDTH },
   details: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: GAP },
   detailsWithName: { justifyContent: 'space-between' },
+  fixed: { flexShrink: 0 },
   shrinking: { flexShrink: 1 },
 });

@@ -1,0 +1,22 @@
+import { ScrollView, type ScrollViewProps } from 'react-native';
+
+import { createTvStyles } from './tv-canvas';
+
+const OUTLINE_MARGIN = 14;
+
+/** A list of controls that fills its parent, with room for the focus outline, which a ScrollView would clip. */
+export function TvScrollView({ style, contentContainerStyle, ...props }: ScrollViewProps) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      style={[styles.scroller, style]}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createTvStyles({
+  scroller: { flex: 1, marginHorizontal: -OUTLINE_MARGIN },
+  content: { padding: OUTLINE_MARGIN },
+});
