@@ -61,6 +61,10 @@ export function createKeyboardRemote(): RemoteControlService {
       backHandlers.add(handler);
       return () => backHandlers.delete(handler);
     },
-    requestFocus: (view) => view.focus(),
+    requestFocus(view) {
+      // Unlike a TV, a browser leaves focus on a view that stops being focusable, and would send no new focus event.
+      view.blur();
+      view.focus();
+    },
   };
 }

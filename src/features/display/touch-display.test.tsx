@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { UNIT_ID } from '../../../tests/support/fake-services';
 import { renderApp } from '../../../tests/support/render-app';
@@ -31,7 +31,7 @@ test('offers neither "Change unit" nor "Sign out" in a staff preview', async () 
 test('returns from a staff preview to Account', async () => {
   await renderPreview();
 
-  fireEvent.press(screen.getByLabelText('Back'));
+  await act(async () => fireEvent.press(screen.getByLabelText('Back')));
 
   expect(screen).toHavePathname('/account');
 });

@@ -1,11 +1,11 @@
 /* Every size in this file is in canvas pixels. The board is computed, not measured, so text fits in the first frame. */
 
-export const HEADER_HEIGHT = 72;
+const HEADER_HEIGHT = 72;
 export const TOUCH_HEADER_HEIGHT = 96;
 export const BANNER_HEIGHT = 76;
 export const COLUMN_HEADING_HEIGHT = 52;
 export const SECTION_GAP = 18;
-export const COLUMN_GAP = 40;
+const COLUMN_GAP = 40;
 export const CARD_GAP = 12;
 
 const STANDARD = {
