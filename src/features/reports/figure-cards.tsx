@@ -8,6 +8,9 @@ import { colors, radii, spacing } from '@/theme';
 
 import { formatDuration } from './report-format';
 
+/** A longer value, such as "2 h 24 min", would wrap in the title font on a phone. */
+const MAX_TITLE_LENGTH = 9;
+
 export function FigureCards({ figures }: { figures: Figures }) {
   const { t } = useLocale();
   const flexBasis = useWindowClass() === 'phone' ? '40%' : '30%';
@@ -29,7 +32,7 @@ export function FigureCards({ figures }: { figures: Figures }) {
           aria-label={`${label}: ${value}`}
           style={[styles.card, { flexBasis }]}
         >
-          <AppText variant="title">{value}</AppText>
+          <AppText variant={value.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>{value}</AppText>
           <AppText variant="caption">{label}</AppText>
         </View>
       ))}
@@ -41,6 +44,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   card: {
     flexGrow: 1,
+    justifyContent: 'flex-end',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
