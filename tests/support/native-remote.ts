@@ -1,22 +1,13 @@
+import './tv-platform';
+
 import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, View } from 'react-native';
 
-/*
- * Importing this module turns the Android preset into Android TV and the iOS preset into tvOS, for the whole test
- * file. Its functions emit the events that the native side of react-native-tvos sends.
- */
+/* The functions here emit the events that the native side of react-native-tvos sends. */
 
 const KEY_ACTION_DOWN = 0;
 const KEY_ACTION_UP = 1;
 const FRAME_MS = 17;
-
-// The presets lack this native module, which only tvOS has.
-jest.mock('react-native/src/private/specs_DEPRECATED/modules/NativeTVNavigationEventEmitter', () => ({
-  __esModule: true,
-  default: { addListener() {}, removeListeners() {}, enableTVMenuKey() {}, disableTVMenuKey() {} },
-}));
-
-Object.defineProperty(Platform, 'isTV', { get: () => true });
 
 let focusedView = null;
 

@@ -1,3 +1,5 @@
+import '../../../tests/support/tv-platform';
+
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import {

@@ -1,3 +1,5 @@
+import '../../../tests/support/tv-platform';
+
 import { screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
 import { AccessibilityInfo, StyleSheet } from 'react-native';

@@ -1,3 +1,5 @@
+import '../../../tests/support/tv-platform';
+
 import { screen } from 'expo-router/testing-library';
 
 import { ORG_ID, UNIT_ID } from '../../../tests/support/fake-services';

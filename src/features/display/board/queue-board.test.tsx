@@ -1,8 +1,9 @@
+import '../../../../tests/support/tv-platform';
+
 import { act, screen } from 'expo-router/testing-library';
 import { Dimensions, StyleSheet } from 'react-native';
 
 import { UNIT_ID } from '../../../../tests/support/fake-services';
-import '../../../../tests/support/native-remote';
 import { renderApp } from '../../../../tests/support/render-app';
 import {
   advanceTime,
