@@ -1,4 +1,4 @@
-import '../../../../tests/support/tv-platform';
+import '../../../../tests/support/native-remote';
 
 import { act, screen } from 'expo-router/testing-library';
 import { Dimensions, StyleSheet } from 'react-native';
