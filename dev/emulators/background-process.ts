@@ -18,7 +18,7 @@ const START_TIMEOUT_MS = 240_000;
 const stopFunctions: (() => Promise<void>)[] = [];
 
 /** Stops every background process and waits for it to exit. */
-export async function stopBackgroundProcesses(): Promise<void> {
+async function stopBackgroundProcesses(): Promise<void> {
   await Promise.all(stopFunctions.map((stopProcess) => stopProcess()));
 }
 

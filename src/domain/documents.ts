@@ -134,7 +134,6 @@ export const documentSchemas = {
 export type CollectionName = keyof typeof documentSchemas;
 export type DocumentOf<Name extends CollectionName> = z.output<(typeof documentSchemas)[Name]>;
 
-export type Organisation = DocumentOf<'organisations'>;
 export type StaffUser = DocumentOf<'staffUsers'>;
 export type StaffPreferences = DocumentOf<'staffPreferences'>;
 export type Unit = DocumentOf<'units'>;

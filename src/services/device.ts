@@ -7,7 +7,7 @@ import { AppState } from 'react-native';
 
 import type { Unsubscribe } from './unsubscribe';
 
-export type HapticFeedback = 'success' | 'error' | 'selection';
+type HapticFeedback = 'success' | 'error' | 'selection';
 
 export interface DeviceService {
   createUuid(): string;

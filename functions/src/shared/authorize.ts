@@ -6,7 +6,7 @@ import type { Role, StaffUser } from '@/domain/documents';
 
 import { readDocument } from './documents';
 
-export interface Account {
+interface Account {
   uid: string;
   email: string | null;
   isEmailVerified: boolean;
