@@ -90,11 +90,15 @@ test("the browser's Back asks before dropping an edit", async ({ organisation, o
   await page.getByRole('button', { name: 'Calls and voice' }).click();
   await getField(page, 'Spoken phrase').fill('{code} {room}');
 
-  await page.goBack();
+  await page.evaluate(() => history.back());
   await pressButton(page, 'Keep editing');
 
   await expect(getField(page, 'Spoken phrase')).toHaveValue('{code} {room}');
   await expect(page).toHaveURL(/\/calls$/);
+  await page.getByRole('radio', { name: 'Ticket code' }).click();
+  await page.evaluate(() => history.back());
+  await pressButton(page, 'Discard');
+  await expect(page.getByRole('heading', { name: 'Test Clinic' })).toBeVisible();
 });
 
 test('a removed TV that has a password returns to Sign-in', async ({ organisation, openPhone, openTv }) => {

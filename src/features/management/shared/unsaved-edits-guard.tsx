@@ -7,7 +7,7 @@ import { useServices } from '@/services/services-context';
 
 import { DiscardSheet } from './discard-sheet';
 
-/** While `hasEdits`, asks before Back, a swipe, a tab change or a page unload. */
+/** While `hasEdits`, asks before Back, a swipe, a tab change or leaving the page in a browser. */
 export function UnsavedEditsGuard({ hasEdits, onDiscard }: { hasEdits: boolean; onDiscard: () => void }) {
   const services = useServices();
   const navigation = useNavigation();
@@ -20,7 +20,7 @@ export function UnsavedEditsGuard({ hasEdits, onDiscard }: { hasEdits: boolean; 
   }, [hasEdits, services]);
 
   useEffect(() => {
-    if (hasEdits) return services.device.preventUnload();
+    if (hasEdits) return services.device.guardPageExit((leave) => setPending({ leave }));
   }, [hasEdits, services]);
 
   if (!pending) return null;

@@ -1,12 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import {
-  useFormState,
-  useWatch,
-  type DefaultValues,
-  type FieldValues,
-  type Path,
-  type PathValue,
-} from 'react-hook-form';
+import { useWatch, type DefaultValues, type FieldValues, type Path, type PathValue } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useSchemaForm } from '@/components/use-schema-form';
@@ -18,8 +11,7 @@ export function useEditorForm<Values extends FieldValues>(
 ) {
   const form = useSchemaForm(schema, savedValues as DefaultValues<Values>);
   const values = useWatch({ control: form.control }) as Values;
-  const { dirtyFields } = useFormState({ control: form.control });
-  const editedFields = Object.entries(dirtyFields).flatMap(([field, isDirty]) => (isDirty ? [field] : []));
+  const editedFields = Object.keys(savedValues).filter((field) => values[field] !== savedValues[field]);
 
   const applySavedValues = useEffectEvent(() => form.reset(savedValues, { keepDirtyValues: true, keepErrors: true }));
   const savedValuesKey = JSON.stringify(savedValues);
