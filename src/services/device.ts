@@ -18,8 +18,11 @@ export interface DeviceService {
   keepScreenAwake(): () => void;
   /** Reports that the network came back or that the app returned to the foreground. */
   subscribeToResume(listener: () => void): Unsubscribe;
-  /** Makes a browser ask before it reloads or closes the page, until the returned function is called. */
-  preventUnload(): Unsubscribe;
+  /**
+   * Until the returned function is called, a browser asks before it reloads or closes the page, and its Back and
+   * Forward wait for `confirmLeave` to call `leave`.
+   */
+  guardPageExit(confirmLeave: (leave: () => void) => void): Unsubscribe;
 }
 
 // By default NetInfo polls a Google endpoint for reachability. Only the link state is used here.
@@ -63,5 +66,5 @@ export const deviceService: DeviceService = {
   playHaptic: (feedback) => void startHaptic(feedback).catch(ignoreUnsupported),
   keepScreenAwake,
   subscribeToResume,
-  preventUnload: () => () => {},
+  guardPageExit: () => () => {},
 };

@@ -39,7 +39,7 @@ function createFakeDevice() {
     createUuid: randomUUID,
     getLanguageTags: () => ['en-GB'],
     getTimezone: () => 'Europe/Lisbon',
-    preventUnload: jest.fn(() => jest.fn()),
+    guardPageExit: jest.fn(() => jest.fn()),
     playHaptic: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),
     subscribeToResume(listener) {

@@ -8,10 +8,23 @@ import { createBrowserAudioService } from '../speech/browser-audio-service';
 import { createSpeechService } from '../speech/speech-service';
 import { createSqliteService } from '../sqlite/sqlite-service';
 
-function preventUnload(): () => void {
-  const askBeforeUnload = (event: Event) => event.preventDefault();
-  window.addEventListener('beforeunload', askBeforeUnload);
-  return () => window.removeEventListener('beforeunload', askBeforeUnload);
+// The router answers the browser's Back by resetting its state, which no `beforeRemove` listener of a nested stack
+// can prevent. The Navigation API cancels the traversal itself; a browser without it guards only the unload.
+function guardPageExit(confirmLeave: (leave: () => void) => void): () => void {
+  const controller = new AbortController();
+  const { signal } = controller;
+  function interceptTraversal(event: NavigateEvent): void {
+    if (event.navigationType !== 'traverse' || !event.cancelable) return;
+    event.preventDefault();
+    const { key } = event.destination;
+    confirmLeave(() => {
+      controller.abort();
+      window.navigation.traverseTo(key);
+    });
+  }
+  window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+  window.navigation?.addEventListener('navigate', interceptTraversal, { signal });
+  return () => controller.abort();
 }
 
 export function createBrowserPlatform(): AppPlatform {
@@ -23,7 +36,7 @@ export function createBrowserPlatform(): AppPlatform {
       speech: createSpeechService(),
       audio: createBrowserAudioService(),
       remoteControl: absentRemoteControl,
-      device: { ...deviceService, preventUnload },
+      device: { ...deviceService, guardPageExit },
       fileExport: browserFileExport,
     },
     authPersistence: browserLocalPersistence,
