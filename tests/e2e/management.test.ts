@@ -84,21 +84,33 @@ test('a counter can be added by keyboard alone', async ({ organisation, openPhon
     .toContainEqual(expect.objectContaining({ label: 'Front desk', kind: 'counter' }));
 });
 
-test("the browser's Back asks before dropping an edit", async ({ organisation, openPhone }) => {
-  const page = await openManage(openPhone, organisation);
-  await page.getByRole('button', { name: /^Test Clinic/ }).click();
-  await page.getByRole('button', { name: 'Calls and voice' }).click();
-  await getField(page, 'Spoken phrase').fill('{code} {room}');
+test.describe("the browser's Back with an unsaved edit", () => {
+  async function goBackWithEdit(openPhone, organisation) {
+    const page = await openManage(openPhone, organisation);
+    await page.getByRole('button', { name: /^Test Clinic/ }).click();
+    await page.getByRole('button', { name: 'Calls and voice' }).click();
+    await getField(page, 'Spoken phrase').fill('{code} {room}');
+    // `page.goBack` would wait for a navigation that the app cancels.
+    await page.evaluate(() => history.back());
+    return page;
+  }
 
-  await page.evaluate(() => history.back());
-  await pressButton(page, 'Keep editing');
+  test('keeps the edit and the URL after Keep editing', async ({ organisation, openPhone }) => {
+    const page = await goBackWithEdit(openPhone, organisation);
 
-  await expect(getField(page, 'Spoken phrase')).toHaveValue('{code} {room}');
-  await expect(page).toHaveURL(/\/calls$/);
-  await page.getByRole('radio', { name: 'Ticket code' }).click();
-  await page.evaluate(() => history.back());
-  await pressButton(page, 'Discard');
-  await expect(page.getByRole('heading', { name: 'Test Clinic' })).toBeVisible();
+    await pressButton(page, 'Keep editing');
+
+    await expect(getField(page, 'Spoken phrase')).toHaveValue('{code} {room}');
+    await expect(page).toHaveURL(/\/calls$/);
+  });
+
+  test('continues after Discard', async ({ organisation, openPhone }) => {
+    const page = await goBackWithEdit(openPhone, organisation);
+
+    await pressButton(page, 'Discard');
+
+    await expect(page.getByRole('heading', { name: 'Test Clinic' })).toBeVisible();
+  });
 });
 
 test('a removed TV that has a password returns to Sign-in', async ({ organisation, openPhone, openTv }) => {
