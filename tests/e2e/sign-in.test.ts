@@ -41,6 +41,7 @@ test('the D-pad reaches every control of Sign-in, also after an error', async ({
   await signInWithRemote(page, UNKNOWN_CREDENTIALS);
   await expect(page.getByText('Wrong email or password')).toBeVisible();
   await remote.expectFocus('Password');
+  await expect(page.getByTestId('focus-outline')).toHaveCount(1);
   expect(await remote.listReachableControls()).toEqual(['Email', 'Password', 'Sign in']);
 
   await remote.selectControl('Password');
@@ -49,7 +50,6 @@ test('the D-pad reaches every control of Sign-in, also after an error', async ({
 
   await remote.pressBack();
   await remote.expectFocus('Password');
-  await expect(page.getByTestId('focus-outline')).toHaveCount(1);
 });
 
 test('a new account verifies its email, creates an organisation and lands in Manage', async ({ openPhone }) => {
