@@ -1,3 +1,5 @@
+import '../../../tests/support/tv-platform';
+
 import { act, screen } from 'expo-router/testing-library';
 
 import { AppError } from '@/domain/app-error';
