@@ -54,10 +54,13 @@ export function QueueBoard({ view }: { view: QueueView }) {
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   // Null while the search field is closed.
   const [searchQuery, setSearchQuery] = useState<string | null>(null);
-  const actions = useTicketActions(view, setOpenSheet, () => {
-    setSearchQuery(null);
-    listRef.current?.scrollToOffset({ offset: 0 });
-  });
+
+  function changeSearchQuery(query: string | null): void {
+    setSearchQuery(query);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+  // A call closes the search and scrolls to the top, where the called ticket's card is.
+  const actions = useTicketActions(view, setOpenSheet, () => changeSearchQuery(null));
 
   // A late response closes only the sheet that sent the request, not one that was opened since.
   const closeSheet = () => setOpenSheet((current) => (current === openSheet ? null : current));
@@ -73,7 +76,7 @@ export function QueueBoard({ view }: { view: QueueView }) {
       ))}
     </>
   );
-  const waitingListProps = { ...listProps, listRef, searchQuery, onSearchQueryChange: setSearchQuery };
+  const waitingListProps = { ...listProps, listRef, searchQuery, onSearchQueryChange: changeSearchQuery };
 
   return (
     <>

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { Fragment, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -25,7 +25,6 @@ interface ListProps {
 function renderRow({ view, actions, nowMs }: ListProps, ticket: Ticket, style?: StyleProp<ViewStyle>) {
   return (
     <TicketRow
-      key={ticket.id}
       ticket={ticket}
       servicePoint={findServicePoint(view, ticket)}
       nowMs={nowMs}
@@ -43,7 +42,11 @@ export function OtherRoomsList({ tickets, ...props }: ListProps & { tickets: rea
   return (
     <View style={styles.otherRooms}>
       <Section title={t('queue.current.elsewhere')}>
-        <ListGroup>{tickets.map((ticket) => renderRow(props, ticket))}</ListGroup>
+        <ListGroup>
+          {tickets.map((ticket) => (
+            <Fragment key={ticket.id}>{renderRow(props, ticket)}</Fragment>
+          ))}
+        </ListGroup>
       </Section>
     </View>
   );
@@ -103,7 +106,8 @@ export function WaitingList({ listRef, searchQuery, onSearchQueryChange, header,
       <FlatList
         ref={listRef}
         data={tickets}
-        keyExtractor={(ticket) => ticket.id}
+        // During a search, index keys let a keystroke update the mounted rows instead of replacing them.
+        keyExtractor={(ticket, index) => (searchQuery === null ? ticket.id : String(index))}
         renderItem={({ item, index }) =>
           renderRow(props, item, [
             styles.row,
@@ -123,7 +127,7 @@ export function WaitingList({ listRef, searchQuery, onSearchQueryChange, header,
         ListEmptyComponent={emptyState}
         ListFooterComponent={<>{footer}</>}
         initialNumToRender={14}
-        windowSize={5}
+        windowSize={searchQuery === null ? 5 : 2}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
