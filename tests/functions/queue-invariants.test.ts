@@ -9,6 +9,9 @@ import { runQueueAction, seedTickets } from '../support/queue-actions';
 import { readQueue } from '../support/queue-assertions';
 import { createTestOrganisation } from '../support/test-organisation';
 
+// Each concurrent request to a function can start a cold emulator worker.
+jest.setTimeout(300_000);
+
 const REFUSAL_PATTERN = /^(ticket_|duplicate_code|insufficient_call_count|queue_empty)/;
 
 /** Each entry is a function, its extra fields and the status of the tickets that it usually accepts. */
