@@ -8,7 +8,6 @@ import errorsPairing from './errors-pairing.json';
 import errorsTickets from './errors-tickets.json';
 import history from './history.json';
 import management from './management.json';
-import news from './news.json';
 import pairing from './pairing.json';
 import queue from './queue.json';
 import reports from './reports.json';
@@ -22,7 +21,6 @@ export const messages = {
   display,
   history,
   management,
-  news,
   pairing,
   queue,
   reports,

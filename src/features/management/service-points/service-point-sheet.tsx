@@ -1,3 +1,4 @@
+import { FormSheet } from '@/components/form-sheet';
 import { FormTextField } from '@/components/form-text-field';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SheetRows } from '@/components/sheet';
@@ -7,7 +8,6 @@ import type { ServicePoint } from '@/domain/documents';
 import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
 
-import { FormSheet } from '../shared/form-sheet';
 import { useCloseWithToast } from '../shared/use-close-with-toast';
 import { useDocumentId } from '../shared/use-document-id';
 import { useEditorForm } from '../shared/use-editor-form';

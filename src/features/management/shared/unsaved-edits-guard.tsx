@@ -2,10 +2,9 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
+import { DiscardSheet } from '@/components/discard-sheet';
 import { getLeaveGuard } from '@/features/shell/leave-guard';
 import { useServices } from '@/services/services-context';
-
-import { DiscardSheet } from './discard-sheet';
 
 /** While `hasEdits`, asks before Back, a swipe, a tab change or leaving the page in a browser. */
 export function UnsavedEditsGuard({ hasEdits, onDiscard }: { hasEdits: boolean; onDiscard: () => void }) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { Banner } from '@/components/banner';
+import { FormSheet } from '@/components/form-sheet';
 import type { StaffUser } from '@/domain/documents';
 import { useStaffUser } from '@/features/auth/use-session';
 import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
 
-import { FormSheet } from '../shared/form-sheet';
 import { useCloseWithToast } from '../shared/use-close-with-toast';
 import { getMemberName } from './member-name';
 import { RoleList } from './role-list';

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { FormSheet } from '@/components/form-sheet';
 import { FormTextField } from '@/components/form-text-field';
 import { useToast } from '@/components/toast';
 import { invitationSchema } from '@/domain/callables/admin';
@@ -7,7 +8,6 @@ import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
 import { useServices } from '@/services/services-context';
 
-import { FormSheet } from '../shared/form-sheet';
 import { useEditorForm } from '../shared/use-editor-form';
 import { RoleList } from './role-list';
 

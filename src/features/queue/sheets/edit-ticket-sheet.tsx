@@ -1,7 +1,7 @@
+import { FormSheet } from '@/components/form-sheet';
 import { useToast } from '@/components/toast';
 import { useSchemaForm } from '@/components/use-schema-form';
 import type { Ticket } from '@/domain/documents';
-import { FormSheet } from '@/features/management/shared/form-sheet';
 import { useLocale } from '@/i18n';
 
 import type { QueueView } from '../queue-view';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
+import { FormSheet } from '@/components/form-sheet';
 import { FormTextField } from '@/components/form-text-field';
 import { Sheet } from '@/components/sheet';
 import { useSchemaForm } from '@/components/use-schema-form';
@@ -10,7 +11,6 @@ import { getErrorReason } from '@/domain/app-error';
 import { getNextAutomaticCode } from '@/domain/ticket-code';
 import { getLocalDate, MINUTE_MS } from '@/domain/unit-time';
 import { useServerNow } from '@/features/connection/server-clock';
-import { FormSheet } from '@/features/management/shared/form-sheet';
 import { getErrorMessage, useLocale } from '@/i18n';
 import { useLiveDocument } from '@/services/hooks/use-live-data';
 import { spacing } from '@/theme';

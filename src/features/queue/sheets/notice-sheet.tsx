@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { Button } from '@/components/button';
+import { FormSheet } from '@/components/form-sheet';
 import { FormTextField } from '@/components/form-text-field';
 import { useToast } from '@/components/toast';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { noticeTextSchema } from '@/domain/callables/tickets';
 import type { UnitSettings } from '@/domain/documents';
-import { FormSheet } from '@/features/management/shared/form-sheet';
 import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
 

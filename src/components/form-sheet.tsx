@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
-import { Sheet, type SheetProps } from '@/components/sheet';
 import { useLocale } from '@/i18n';
 
+import { ErrorBanner } from './banner';
+import { Button } from './button';
 import { DiscardSheet } from './discard-sheet';
+import { Sheet, type SheetProps } from './sheet';
 
 interface FormSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onClose'> {
   submitLabel?: string;
@@ -25,12 +25,14 @@ export function FormSheet({ submitLabel, hasEdits, mutation, onSubmit, onClose, 
     if (hasEdits) setIsConfirmingDiscard(true);
     else onClose();
   }
+
+  // Not nested: iOS leaves the outer Modal presented when two nested ones unmount together.
+  if (isConfirmingDiscard) return <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />;
   return (
     <Sheet onClose={requestClose} {...props}>
       {children}
       <ErrorBanner error={mutation.error} />
       <Button label={submitLabel ?? t('common.save')} isBusy={mutation.isPending} onPress={onSubmit} />
-      {isConfirmingDiscard && <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />}
     </Sheet>
   );
 }
