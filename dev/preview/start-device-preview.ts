@@ -1,5 +1,3 @@
-import Constants from 'expo-constants';
-
 import { registerApp } from '@/register-app';
 import { createNativePlatform } from '@/services/native/native-platform';
 
@@ -8,7 +6,7 @@ import { createEmulatorServices } from './emulator-services';
 
 /** Runs on a real phone or TV against the emulators on the computer that serves the bundle. */
 export function startDevicePreview(): void {
-  const hostUri = process.env.EXPO_PUBLIC_DEV_SERVER ?? Constants.expoConfig?.hostUri;
-  const { hostname, port } = new URL(`http://${hostUri}`);
+  // In a debug build, @expo/metro-runtime sets window.location to the server of the bundle.
+  const { hostname, port } = window.location;
   registerApp(createEmulatorServices(createNativePlatform(), getEmulatorOrigins(hostname, getPorts(Number(port)))));
 }

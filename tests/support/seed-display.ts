@@ -1,22 +1,16 @@
 import { MINUTE_MS } from '@/domain/unit-time';
 
-import { emulatorAdmin, updateStoredDocument } from './test-organisation';
+import { seedTickets } from './queue-actions';
+import { emulatorAdmin } from './test-organisation';
 
 /** Stores one waiting ticket for each entry of `tickets`, which may set `waitedMinutes` and any ticket field. */
-export async function seedWaitingTickets({ unit, unitKeys }, tickets) {
-  const documents = tickets.map(({ waitedMinutes, ...fields }, index) => {
-    const createdAtMs = Date.now() - (waitedMinutes ?? 2 * (tickets.length - index)) * MINUTE_MS;
-    return {
-      ...unitKeys,
-      code: `A${43 + index}`,
-      status: 'waiting',
-      position: createdAtMs,
-      created_at: createdAtMs,
-      ...fields,
-    };
-  });
-  await emulatorAdmin.writeDocuments('tickets', documents);
-  await updateStoredDocument('queueStates', unit.id, { waiting_count: tickets.length });
+export function seedWaitingTickets(organisation, tickets) {
+  const fieldsList = tickets.map(({ waitedMinutes, ...fields }, index) => ({
+    code: `A${43 + index}`,
+    created_at: Date.now() - (waitedMinutes ?? 2 * (tickets.length - index)) * MINUTE_MS,
+    ...fields,
+  }));
+  return seedTickets(organisation, fieldsList);
 }
 
 /** Stores one CallEvent for each entry of `calls`, which sets `sequence` and any other field. */
