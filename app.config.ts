@@ -1,7 +1,18 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const isTv = process.env.EXPO_TV === '1';
 const BACKGROUND_COLOR = '#000000';
+
+/** A Bluetooth remote changes the `navigation` configuration when it sleeps or wakes, which would restart the activity. */
+function withNavigationConfigChange(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults).$;
+    const configChanges = new Set(attributes['android:configChanges']?.split('|')).add('navigation');
+    attributes['android:configChanges'] = [...configChanges].join('|');
+    return manifestConfig;
+  });
+}
 
 function buildAppConfig(): ExpoConfig {
   const images = './assets/images';
@@ -62,4 +73,4 @@ function buildAppConfig(): ExpoConfig {
   };
 }
 
-export default buildAppConfig();
+export default withNavigationConfigChange(buildAppConfig());
