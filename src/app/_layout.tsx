@@ -35,7 +35,7 @@ function GuardedStack() {
         <Stack.Screen name="units" />
       </Stack.Protected>
       <Stack.Protected guard={access.isDisplay && access.hasSavedUnit}>
-        <Stack.Screen name="display" />
+        <Stack.Screen name="display" options={{ navigationBarHidden: true, autoHideHomeIndicator: true }} />
       </Stack.Protected>
       <Stack.Protected guard={access.isStaff}>
         <Stack.Screen name="(tabs)" />
