@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 import { tvCanvas } from '@/theme';
 
@@ -19,7 +19,9 @@ export interface TvCanvas {
 export function useTvCanvas(): TvCanvas {
   const { width, height } = useWindowDimensions();
   const scale = Math.min(width / tvCanvas.width, height / tvCanvas.height);
-  if (scale >= MIN_SCALE && width > height) return { scale, isCompact: false };
+  // A TV box with a nonstandard density reports less than 960×540, and a remote cannot scroll the compact board.
+  const isLargeEnough = Platform.isTV || scale >= MIN_SCALE;
+  if (isLargeEnough && width > height) return { scale, isCompact: false };
   const compactScale = Math.min(width, height) / COMPACT_CANVAS_SIZE;
   return { scale: Math.min(Math.max(compactScale, MIN_COMPACT_SCALE), MAX_COMPACT_SCALE), isCompact: true };
 }
