@@ -30,7 +30,8 @@ const OPENING_ANIMATION = {
 
 /**
  * A bottom sheet on a phone and a centered dialog on wider windows. It is open while mounted.
- * iOS presents one Modal at a time per parent, so render a second sheet inside the first or in place of it.
+ * iOS presents one Modal at a time per parent, so render a second sheet in place of the first, or inside it if the
+ * second always closes by itself: when nested Modals unmount together, the outer one can stay presented.
  */
 export function Sheet({ title, subtitle, onClose, isScrollable = true, children }: SheetProps) {
   const { t, language } = useLocale();
