@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import type { DisplayState, DisplayStore } from './runtime/display-store';
@@ -10,6 +10,11 @@ export function useDisplayState<Value>(selectValue: (state: DisplayState) => Val
   const store = use(DisplayStoreContext);
   if (!store) throw new Error('useDisplayState requires a DisplayStoreContext provider');
   return useStore(store, selectValue);
+}
+
+/** For the board's lists. A call changes them together with the overlay, which must render and paint first. */
+export function useDeferredDisplayState<Value>(selectValue: (state: DisplayState) => Value): Value {
+  return useDeferredValue(useDisplayState(selectValue));
 }
 
 export function useUnitTimezone(): string {
