@@ -10,6 +10,16 @@ test('starts the day at 01:00 where daylight saving skips midnight', () => {
   expect(startMs).toBe(Date.parse('2018-11-04T03:00:00Z'));
 });
 
+test('starts the day at the first midnight where daylight saving repeats it', () => {
+  const startMs = getStartOfDayMs(Date.parse('2026-10-26T00:30:00Z'), 'Atlantic/Azores');
+  expect(startMs).toBe(Date.parse('2026-10-25T00:00:00Z'));
+});
+
+test('finds the previous day when daylight saving skipped the current time of day on it', () => {
+  const startMs = getStartOfOffsetDayMs(Date.parse('2026-03-30T00:30:00Z'), 'America/Nuuk', -1);
+  expect(startMs).toBe(Date.parse('2026-03-28T02:00:00Z'));
+});
+
 test('gives a daylight-saving day 23 hours', () => {
   const nowMs = Date.parse('2027-03-28T12:00:00Z');
   const durationMs = getStartOfOffsetDayMs(nowMs, 'Europe/Lisbon', 1) - getStartOfDayMs(nowMs, 'Europe/Lisbon');

@@ -15,7 +15,9 @@ export function getStartOfDayMs(nowMs: number, timezone: string): number {
 
 /** Returns the first instant of the local day `dayOffset` calendar days from the one that contains `nowMs`. */
 export function getStartOfOffsetDayMs(nowMs: number, timezone: string, dayOffset: number): number {
-  return moment.tz(nowMs, timezone).add(dayOffset, 'days').startOf('day').valueOf();
+  // Adds to the date alone: with a time of day, the result can fall in a skipped or repeated hour at midnight.
+  const date = moment.utc(getLocalDate(nowMs, timezone), moment.ISO_8601, 'en').add(dayOffset, 'days');
+  return moment.tz([date.year(), date.month(), date.date()], timezone).valueOf();
 }
 
 /** Returns the local date as YYYY-MM-DD. */
