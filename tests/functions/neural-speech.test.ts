@@ -142,8 +142,8 @@ describe('listVoices', () => {
     expect(voices.map(({ id }) => id)).not.toContain(COPIED_VOICE_ID);
   });
 
-  test('refuses an operator', async () => {
-    await expect(organisation.operator.callFunction('listVoices', {})).rejects.toMatchObject({
+  test.each(['operator', 'display'])('refuses the %s role', async (role) => {
+    await expect(organisation[role].callFunction('listVoices', {})).rejects.toMatchObject({
       reason: 'permission_denied',
     });
   });

@@ -1,12 +1,13 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Timestamp } from 'firebase-admin/firestore';
 
 import type { DisplayHeartbeat } from '@/domain/documents';
 
+import type { StaffCaller } from '../shared/authorize';
 import { getDocumentRef } from '../shared/documents';
 import { getDatabase } from '../shared/firebase';
 
 // A TV that is signed in with a password shares its account with other devices, so its access cannot be revoked
-// alone. Its removal is recorded here, and the response to its next heartbeat tells it to sign out.
+// alone. Its removal is recorded here, and the response to each later heartbeat tells it to sign out.
 
 function getRemovalRef(deviceId: string, userId: string): DocumentReference {
   return getDatabase().collection('displayRemovals').doc(`${deviceId}_${userId}`);
@@ -20,9 +21,12 @@ export async function recordDisplayRemoval({ id, org_id, user_id }: DisplayHeart
     .commit();
 }
 
-/** Returns whether the device has a pending removal, and deletes it so that the device can sign in again. */
-export async function consumeDisplayRemoval(deviceId: string, userId: string): Promise<boolean> {
-  const removal = await getRemovalRef(deviceId, userId).get();
-  if (removal.exists) await removal.ref.delete();
-  return removal.exists;
+/**
+ * Returns whether the device was removed after `caller` signed in on it. Only a later sign-in ends a removal, so a
+ * lost response does not.
+ */
+export async function isDisplayRemoved(deviceId: string, caller: StaffCaller): Promise<boolean> {
+  const removal = await getRemovalRef(deviceId, caller.id).get();
+  const removedAt = removal.get('created_at') as Timestamp | undefined;
+  return removedAt !== undefined && caller.signedInAtMs <= removedAt.toMillis();
 }

@@ -7,7 +7,10 @@ import { deleteStaffUsers } from './staff-users';
 
 export const removeDisplay = defineCallable('removeDisplay', async ({ display_id }, caller) => {
   const heartbeat = await readDocument('displayHeartbeats', display_id);
-  const staffUser = await readDocument('staffUsers', heartbeat?.user_id ?? display_id);
+  // A client chooses its `device_id`, so a StaffUser with this id takes precedence over a heartbeat with it.
+  const staffUser =
+    (await readDocument('staffUsers', display_id)) ??
+    (heartbeat && (await readDocument('staffUsers', heartbeat.user_id)));
 
   if (staffUser && isPairedDisplay(staffUser)) {
     await deleteStaffUsers([requireOrgDocument(staffUser, caller.org_id, `display_id=${display_id}`)]);

@@ -1,6 +1,6 @@
 import { encodeDocument, type DisplayHeartbeat } from '@/domain/documents';
 
-import { consumeDisplayRemoval } from '../admin/display-removals';
+import { isDisplayRemoved } from '../admin/display-removals';
 import { defineCallable } from '../shared/define-callable';
 import { getDocumentRef, readDocument, readOrgDocument, requireOrgDocument } from '../shared/documents';
 
@@ -10,7 +10,7 @@ export const recordDisplayHeartbeat = defineCallable('recordDisplayHeartbeat', a
     readDocument('displayHeartbeats', input.device_id),
   ]);
   if (previous) requireOrgDocument(previous, caller.org_id, `displayHeartbeats/${input.device_id}`);
-  if (!previous && (await consumeDisplayRemoval(input.device_id, caller.id))) return { is_removed: true };
+  if (!previous && (await isDisplayRemoved(input.device_id, caller))) return { is_removed: true };
 
   const heartbeat: DisplayHeartbeat = {
     id: input.device_id,

@@ -12,13 +12,18 @@ interface Account {
   isEmailVerified: boolean;
 }
 
+export interface StaffCaller extends StaffUser {
+  /** When this session signed in, rounded down to a second. A token refresh does not change it. */
+  signedInAtMs: number;
+}
+
 /** What a handler knows about its caller at each access level. */
 export interface CallerByAccess {
   public: { ipAddress: string };
   account: Account;
-  staff: StaffUser;
-  operator: StaffUser;
-  admin: StaffUser;
+  staff: StaffCaller;
+  operator: StaffCaller;
+  admin: StaffCaller;
 }
 
 const ALLOWED_ROLES: Record<'staff' | 'operator' | 'admin', Role[]> = {
@@ -44,5 +49,5 @@ export async function authorizeCaller(request: CallableRequest, access: Access):
   if (!staffUser || !ALLOWED_ROLES[access].includes(staffUser.role)) {
     throw new AppError('permission_denied', `access=${access} is not granted to role=${staffUser?.role ?? 'none'}`);
   }
-  return staffUser;
+  return { ...staffUser, signedInAtMs: token.auth_time * 1_000 };
 }
