@@ -99,7 +99,7 @@ test('dropped packets turn the dot amber within 25 s, and the call follows the l
   await expectSpokenCodes(display, [code]);
 });
 
-test('a stream that died in a short outage is replaced although no check failed', async ({
+test('a stream that stalled in a short outage is replaced although no check failed', async ({
   faultProxy,
   openDisplay,
 }) => {

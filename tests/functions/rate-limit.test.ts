@@ -18,7 +18,7 @@ beforeEach(() => {
 });
 
 /** Makes one attempt at each offset from the start, and returns whether each was allowed. */
-async function attemptAt(offsetsMs, limit = LIMIT) {
+async function runAttemptsAt(offsetsMs, limit = LIMIT) {
   const results = [];
   for (const offsetMs of offsetsMs) {
     results.push(
@@ -32,14 +32,14 @@ async function attemptAt(offsetsMs, limit = LIMIT) {
 }
 
 test('blocks for a full window after the last allowed attempt', async () => {
-  expect(await attemptAt([0, 50_000, 109_999, 110_000])).toEqual(['allowed', 'allowed', 'rate_limited', 'allowed']);
+  expect(await runAttemptsAt([0, 50_000, 109_999, 110_000])).toEqual(['allowed', 'allowed', 'rate_limited', 'allowed']);
 });
 
 test('counts each subject separately', async () => {
-  await attemptAt([0, 0]);
+  await runAttemptsAt([0, 0]);
   subject = randomUUID();
 
-  expect(await attemptAt([0])).toEqual(['allowed']);
+  expect(await runAttemptsAt([0])).toEqual(['allowed']);
 });
 
 test('never blocks displays that each renew their code once a lifetime', async () => {
@@ -47,5 +47,5 @@ test('never blocks displays that each renew their code once a lifetime', async (
   const limit = { ...DEVICE_CODE_START_LIMIT, maxCount: displayCount + 1 };
   const offsetsMs = Array.from({ length: 12 }, (_value, index) => (index * DEVICE_CODE_LIFETIME_MS) / displayCount);
 
-  expect(await attemptAt(offsetsMs, limit)).toEqual(offsetsMs.map(() => 'allowed'));
+  expect(await runAttemptsAt(offsetsMs, limit)).toEqual(offsetsMs.map(() => 'allowed'));
 });

@@ -73,17 +73,17 @@ export async function createDisplayHarness({ serverTime = '2027-01-12T10:00:00Z'
     getSpokenTexts: () => baseServices.speech.speakText.mock.calls.map(([text]) => text),
     playTestCall: () => runtime.playTestCall(),
     updateConfig: (changes) => getDeviceConfigStore(display.services).updateConfig(changes),
-    stop: () => stopRuntime?.(),
+    stopRuntime: () => stopRuntime?.(),
 
     /** Starts or restarts the app, with only what it has saved, and lets the first snapshots arrive. */
-    async start({ isPreview = false } = {}) {
-      display.stop();
+    async startRuntime({ isPreview = false } = {}) {
+      display.stopRuntime();
       display.services = { ...baseServices };
       runtime = createDisplayRuntime(display.services, { orgId: ORG_ID, unitId: UNIT_ID, isPreview });
       runtime.store.subscribe(({ currentAnnouncement: current }, { currentAnnouncement: previous }) => {
         if (current && current.id !== previous?.id) display.announcedCodes.push(current.ticketCode);
       });
-      stopRuntime = runtime.start();
+      stopRuntime = runtime.startRuntime();
       await advanceTime(0);
     },
   };
@@ -93,7 +93,7 @@ export async function createDisplayHarness({ serverTime = '2027-01-12T10:00:00Z'
 
 export async function startDisplay(options) {
   const display = await createDisplayHarness(options);
-  await display.start();
+  await display.startRuntime();
   return display;
 }
 

@@ -34,7 +34,7 @@ async function runAttempt<Result>(change: QueueChange, applyChange: (change: Que
     throw error;
   }
   try {
-    await change.commit();
+    await change.commitWrites();
   } catch (error) {
     if (isConflictError(error)) return null;
     throw error;
@@ -52,7 +52,7 @@ export async function commitQueueChange<Result>(
   applyChange: (change: QueueChange) => Promise<Result>,
 ): Promise<Result> {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
-    const attempt = await runAttempt(await QueueChange.start(scope, prefetch), applyChange);
+    const attempt = await runAttempt(await QueueChange.startAttempt(scope, prefetch), applyChange);
     if (attempt) return attempt.result;
     await waitMs(Math.random() * Math.min(INITIAL_RETRY_DELAY_MS * 2 ** attemptIndex, MAX_RETRY_DELAY_MS));
   }

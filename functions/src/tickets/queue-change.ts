@@ -39,7 +39,7 @@ export class QueueChange {
   private constructor(readonly scope: UnitScope) {}
 
   /** Throws `not_found` unless the unit belongs to `scope.orgId`. */
-  static async start(scope: UnitScope, { documents = [], ticketQueries = [] }: Prefetch): Promise<QueueChange> {
+  static async startAttempt(scope: UnitScope, { documents = [], ticketQueries = [] }: Prefetch): Promise<QueueChange> {
     const change = new QueueChange(scope);
     const { unitId } = scope;
     const keys: DocumentKey[] = [['queueStates', unitId], ['units', unitId], ['unitSettings', unitId], ...documents];
@@ -111,7 +111,7 @@ export class QueueChange {
   }
 
   /** Commits the writes, if any, and increments `revision`. */
-  async commit(): Promise<void> {
+  async commitWrites(): Promise<void> {
     if (!this.hasWrites) return;
     this.updateDocument('queueStates', this.scope.unitId, { ...this.stateFields, revision: this.state.revision + 1 });
     await this.batch.commit();

@@ -127,7 +127,7 @@ test('stops speaking when the display stops', async () => {
   display.makeCall('A1');
   display.makeCall('A2');
   await advanceTime(1_000);
-  display.stop();
+  display.stopRuntime();
   await advanceTime(30_000);
 
   expect(finishedTexts).toEqual([]);
@@ -147,7 +147,7 @@ describe('a test call', () => {
   test('plays on a display that has never been online', async () => {
     const display = await createDisplayHarness();
     display.database.setOnline(false);
-    await display.start();
+    await display.startRuntime();
     display.playTestCall();
 
     expect(getTitle(display)).toBe('ALEX M.');

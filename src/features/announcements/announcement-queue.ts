@@ -138,7 +138,7 @@ export function createAnnouncementQueue(services: Services, options: Announcemen
     publishState();
   }
 
-  function stop(): void {
+  function stopQueue(): void {
     if (playback?.overlayTimer) clearTimeout(playback.overlayTimer);
     playback?.speechController?.abort();
     playback = null;
@@ -149,7 +149,7 @@ export function createAnnouncementQueue(services: Services, options: Announcemen
   return {
     enqueueCall,
     applySettings,
-    stop,
+    stopQueue,
     hasPendingCalls: () => pendingEntries.length > 0,
     hasCall: (id: string) => playback?.entry.call.id === id || pendingEntries.some((entry) => entry.call.id === id),
   };

@@ -10,7 +10,7 @@ async function reconnectDisplay(display) {
 test('lists the calls of the first start without announcing them', async () => {
   const display = await createDisplayHarness();
   display.makeCall('A1');
-  await display.start();
+  await display.startRuntime();
 
   expect(display.getRecentCodes()).toEqual(['A1']);
   expect(display.announcedCodes).toEqual([]);
@@ -29,7 +29,7 @@ test('repeats no call after a restart', async () => {
   const display = await startDisplay();
   display.makeCall('A1');
   await advanceTime(1_000);
-  await display.start();
+  await display.startRuntime();
   await advanceTime(30_000);
 
   expect(display.announcedCodes).toEqual(['A1']);
@@ -39,7 +39,7 @@ test('plays the two calls that had not started after a restart in the middle of 
   const display = await startDisplay();
   buildCodes(3).forEach((code) => display.makeCall(code));
   await advanceTime(3_000);
-  await display.start();
+  await display.startRuntime();
   await advanceTime(30_000);
 
   expect(display.announcedCodes).toEqual(['C1', 'C2', 'C3']);
@@ -47,9 +47,9 @@ test('plays the two calls that had not started after a restart in the middle of 
 
 test('announces the first call ever if it is made while the display restarts', async () => {
   const display = await startDisplay();
-  display.stop();
+  display.stopRuntime();
   display.makeCall('A1');
-  await display.start();
+  await display.startRuntime();
 
   expect(display.announcedCodes).toEqual(['A1']);
 });

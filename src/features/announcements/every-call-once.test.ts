@@ -41,7 +41,7 @@ async function runScenario(serverTime, steps) {
         observer.onNext(documents);
       },
     });
-  await display.start();
+  await display.startRuntime();
 
   const actions = {
     async makeCalls(count) {
@@ -62,7 +62,7 @@ async function runScenario(serverTime, steps) {
     },
     restart() {
       arrivalAgesMs = new Map();
-      return display.start();
+      return display.startRuntime();
     },
     resume: display.device.emitResume,
     setSpeechEngine: (name) => void display.speech.speakText.mockImplementation(SPEECH_ENGINES[name]),
@@ -73,7 +73,7 @@ async function runScenario(serverTime, steps) {
   database.setOnline(true);
   const recoveredAtMs = display.getServerNowMs() + 80_000;
   await advanceTime(80_000 + calls.length * 10_000);
-  display.stop();
+  display.stopRuntime();
 
   // A call that never arrived is outside the listener's window, and counts as arriving when the display recovers.
   const getAgeMs = ({ code, createdAtMs }) => arrivalAgesMs.get(code) ?? recoveredAtMs - createdAtMs;

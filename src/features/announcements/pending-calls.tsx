@@ -69,7 +69,7 @@ export function PendingCalls({ announcements }: { announcements: QueuedAnnouncem
 const useStyles = createTvStyles({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 32 },
   call: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  // The name gives way before the room.
+  // The name is truncated before the room.
   title: { flexShrink: 100, maxWidth: MAX_TITLE_WIDTH },
   room: { flexShrink: 1 },
 });

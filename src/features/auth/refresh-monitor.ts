@@ -30,7 +30,7 @@ export function createRefreshMonitor({ auth, storage, device }: Services, listen
   const isGraceOver = () => (failureDurationMs ?? 0) >= GRACE_PERIOD_MS;
 
   /** Forgets the failures and ignores the result of a pending refresh. */
-  function reset(): void {
+  function resetFailures(): void {
     if (isFailing()) storage.removeItem(STORAGE_KEY);
     clearTimeout(retryTimer);
     failureDurationMs = null;
@@ -39,7 +39,7 @@ export function createRefreshMonitor({ auth, storage, device }: Services, listen
   }
 
   function handleSuccess(): void {
-    reset();
+    resetFailures();
     listener.onRefresh();
   }
 
@@ -72,5 +72,5 @@ export function createRefreshMonitor({ auth, storage, device }: Services, listen
   device.subscribeToResume(retryIfFailing);
   retryIfFailing();
 
-  return { refreshToken, reset, isGraceOver };
+  return { refreshToken, resetFailures, isGraceOver };
 }

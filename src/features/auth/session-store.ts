@@ -72,7 +72,7 @@ export const getSessionStore = memoizeByServices((services) => {
   }
 
   function eraseSavedData(): void {
-    refreshMonitor.reset();
+    refreshMonitor.resetFailures();
     if (!savedStaffUser) return;
     savedStaffUser = null;
     storage.removeItem(STORAGE_KEY);

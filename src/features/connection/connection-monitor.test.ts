@@ -75,7 +75,7 @@ test('starts the backoff again after a recovery', async () => {
 test('is offline after a start with no network, and live 2 s later if the network has come up', async () => {
   const display = await createDisplayHarness();
   display.database.setOnline(false);
-  await display.start();
+  await display.startRuntime();
   expect(getConnection(display)).toBe('offline');
 
   display.database.setOnline(true);
@@ -122,7 +122,7 @@ test('recovers from a listener error after 2 s', async () => {
 test('goes offline when health checks pass and a listener never answers', async () => {
   const display = await createDisplayHarness();
   display.database.watchQuery = () => () => {};
-  await display.start();
+  await display.startRuntime();
   await advanceTime(130_000);
 
   expect(getConnection(display)).toBe('offline');
@@ -149,7 +149,7 @@ test('leaves no listener and no timer when it stops', async () => {
   const display = await startDisplay();
   display.makeCall('A1');
   await advanceTime(1_000);
-  display.stop();
+  display.stopRuntime();
   await advanceTime(0);
 
   expect([display.database.getListenerCount(), jest.getTimerCount()]).toEqual([0, 0]);

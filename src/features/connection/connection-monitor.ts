@@ -140,7 +140,7 @@ export function startConnectionMonitor(services: Services, unitId: string, handl
     handlers.onHealthCheck?.();
   }
 
-  // Standby and a change of network leave a dead socket that raises no error.
+  // Standby and a change of network leave a half-open socket that raises no error.
   const unsubscribeResume = device.subscribeToResume(() => {
     needsRestart = true;
     void runCheck();
@@ -152,7 +152,7 @@ export function startConnectionMonitor(services: Services, unitId: string, handl
     requestCheck(): void {
       if (!activeCheck) void runCheck();
     },
-    stop(): void {
+    stopMonitor(): void {
       activeCheck = null;
       serverRevision = null;
       clearTimeout(checkTimer);

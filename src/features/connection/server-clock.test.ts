@@ -17,7 +17,7 @@ describe.each([
   async function startWithWrongClock() {
     const display = await createDisplayHarness();
     setDeviceClock(display, offsetMs);
-    await display.start();
+    await display.startRuntime();
     return display;
   }
 
@@ -42,17 +42,17 @@ describe.each([
     display.addTicket('A1');
     await advanceTime(7 * MINUTE_MS);
     display.database.dropPackets();
-    await display.start();
+    await display.startRuntime();
 
     expect(getWaitingMinutes(display)).toBe(7);
   });
 
   test('a fresh call is announced straight after the restart that changed the clock', async () => {
     const display = await startDisplay();
-    display.stop();
+    display.stopRuntime();
     display.makeCall('A1');
     setDeviceClock(display, offsetMs);
-    await display.start();
+    await display.startRuntime();
 
     expect(display.announcedCodes).toEqual(['A1']);
   });

@@ -17,7 +17,7 @@ const ABSENT_CONNECTION: SharedConnection = { subscribe: () => () => {}, getStat
 function createSharedConnection(services: Services, unitId: string): SharedConnection {
   const listeners = new Set<() => void>();
   let status: ConnectionStatus = 'live';
-  let monitor: { stop(): void } | null = null;
+  let monitor: { stopMonitor(): void } | null = null;
 
   function onStatusChange(nextStatus: ConnectionStatus): void {
     status = nextStatus;
@@ -32,7 +32,7 @@ function createSharedConnection(services: Services, unitId: string): SharedConne
       return () => {
         listeners.delete(listener);
         if (listeners.size > 0) return;
-        monitor?.stop();
+        monitor?.stopMonitor();
         monitor = null;
         status = 'live';
       };

@@ -33,7 +33,7 @@ function BringBackActions({ ticket, servicePoint, onClose }: Omit<TicketSheetPro
 
   function bringBackTicket(servicePointId: string | null): void {
     setRequestedServicePointId(servicePointId);
-    requeue.run(
+    requeue.runAction(
       { unit_id: ticket.unit_id, ticket_id: ticket.id, service_point_id: servicePointId },
       {
         onSuccess({ code }) {

@@ -17,7 +17,7 @@ export function DisplayWarning({ unit }: { unit: Unit }) {
   const { data: heartbeats } = useLiveQuery(
     buildUnitQuery('displayHeartbeats', { orgId: unit.org_id, unitId: unit.id }),
   );
-  // Without a connection of its own, this device receives no heartbeats and would blame the display.
+  // Without a connection of its own, this device receives no heartbeats and would report the display as offline.
   const isLive = useUnitConnection(unit.id) === 'live';
   const problem = isLive && heartbeats ? getDisplayProblem(heartbeats, nowMs) : null;
   if (!problem) return null;

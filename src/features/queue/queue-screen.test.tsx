@@ -15,7 +15,7 @@ import {
 const WAITING = { code: 'A01', customer_name: 'Maria Santos' };
 const CALLED = { ...WAITING, status: 'called', service_point_id: 'room-1', call_count: 1 };
 
-const succeed = () => TICKET_RESULT;
+const returnTicketResult = () => TICKET_RESULT;
 
 function saveHeartbeat(services, fields) {
   services.database.saveDocument('displayHeartbeats', { ...UNIT_KEYS, id: 'tv', user_id: 'tv', ...fields });
@@ -73,7 +73,7 @@ describe('"Call next"', () => {
   });
 
   test('calls from the chosen room, with haptic feedback', async () => {
-    const services = await renderQueue({ tickets: [WAITING], handlers: { callNextTicket: succeed } });
+    const services = await renderQueue({ tickets: [WAITING], handlers: { callNextTicket: returnTicketResult } });
     await pressControl('Room 01. Change room');
     await pressControl('Room 02', 'radio');
 
@@ -84,7 +84,7 @@ describe('"Call next"', () => {
   });
 
   test('makes one call for a double tap, even if the response arrives between the taps', async () => {
-    const services = await renderQueue({ tickets: [WAITING], handlers: { callNextTicket: succeed } });
+    const services = await renderQueue({ tickets: [WAITING], handlers: { callNextTicket: returnTicketResult } });
 
     await pressControl(/^Call next/);
     await act(async () => jest.advanceTimersByTime(200));
@@ -94,7 +94,7 @@ describe('"Call next"', () => {
   });
 
   test('makes a second call for a tap one second later', async () => {
-    const services = await renderQueue({ tickets: [WAITING], handlers: { callNextTicket: succeed } });
+    const services = await renderQueue({ tickets: [WAITING], handlers: { callNextTicket: returnTicketResult } });
 
     await pressControl(/^Call next/);
     await act(async () => jest.advanceTimersByTime(1_000));
@@ -121,7 +121,7 @@ describe('a current ticket', () => {
     ['called', 'Start service', 'updateTicketStatus', { status: 'in_service' }],
     ['in_service', 'Done', 'updateTicketStatus', { status: 'done' }],
   ])('when %s, "%s" sends %s', async (status, label, name, expectedFields) => {
-    const services = await renderQueue({ tickets: [{ ...CALLED, status }], handlers: { [name]: succeed } });
+    const services = await renderQueue({ tickets: [{ ...CALLED, status }], handlers: { [name]: returnTicketResult } });
 
     await pressControl(label);
 
@@ -129,7 +129,7 @@ describe('a current ticket', () => {
   });
 
   test('a double tap on "Start service" does not also finish the service', async () => {
-    const services = await renderQueue({ tickets: [CALLED], handlers: { updateTicketStatus: succeed } });
+    const services = await renderQueue({ tickets: [CALLED], handlers: { updateTicketStatus: returnTicketResult } });
     await pressControl('Start service');
     await act(async () => saveTicket(services, { ...CALLED, status: 'in_service' }));
 
@@ -155,7 +155,7 @@ describe('a current ticket', () => {
   test("from a deactivated room is recalled to the operator's room", async () => {
     const services = await renderQueue({
       tickets: [{ ...CALLED, service_point_id: 'room-2' }],
-      handlers: { recallTicket: succeed },
+      handlers: { recallTicket: returnTicketResult },
       prepare: ({ database }) => database.saveDocument('servicePoints', { id: 'room-2', active: false }),
     });
 

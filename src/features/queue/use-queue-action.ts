@@ -56,5 +56,5 @@ export function useQueueAction<Name extends QueueActionName>(name: Name) {
       );
   }
 
-  return { run: runAction, isPending, error };
+  return { runAction, isPending, error };
 }

@@ -37,7 +37,7 @@ export function useTicketActions(view: QueueView, openSheet: (sheet: OpenSheet) 
 
   function callNextTicket(): void {
     if (!servicePoint) return openSheet({ type: 'servicePoint' });
-    callNext.run({ unit_id: unit.id, service_point_id: servicePoint.id }, { onSuccess: handleCalled, onError });
+    callNext.runAction({ unit_id: unit.id, service_point_id: servicePoint.id }, { onSuccess: handleCalled, onError });
   }
 
   /** Calls a waiting ticket, or recalls a called one, to the operator's service point. */
@@ -45,7 +45,10 @@ export function useTicketActions(view: QueueView, openSheet: (sheet: OpenSheet) 
     if (!servicePoint) return openSheet({ type: 'servicePoint' });
     setLastTicketId(ticket.id);
     const action = ticket.status === 'waiting' ? call : recall;
-    action.run({ ...buildInput(ticket), service_point_id: servicePoint.id }, { onSuccess: handleCalled, onError });
+    action.runAction(
+      { ...buildInput(ticket), service_point_id: servicePoint.id },
+      { onSuccess: handleCalled, onError },
+    );
   }
 
   /** Starts the service of a called ticket, or finishes that of a ticket in service. */
@@ -53,13 +56,13 @@ export function useTicketActions(view: QueueView, openSheet: (sheet: OpenSheet) 
     setLastTicketId(ticket.id);
     const status = ticket.status === 'called' ? 'in_service' : 'done';
     const onSuccess = () => status === 'done' && showSuccess(t('queue.results.done', { code: ticket.code }));
-    updateStatus.run({ ...buildInput(ticket), status }, { onSuccess, onError });
+    updateStatus.runAction({ ...buildInput(ticket), status }, { onSuccess, onError });
   }
 
   function moveTicketToFront(ticket: Ticket): void {
     setLastTicketId(ticket.id);
     const onSuccess = () => showSuccess(t('queue.results.moved', { code: ticket.code }));
-    update.run({ ...buildInput(ticket), move_to_front: true }, { onSuccess, onError });
+    update.runAction({ ...buildInput(ticket), move_to_front: true }, { onSuccess, onError });
   }
 
   return {

@@ -102,7 +102,7 @@ describe('native voice', () => {
   });
 
   test('reports success when only a repeat fails', async () => {
-    services.speech.speakText = jest.fn().mockResolvedValueOnce().mockRejectedValue(new Error('Engine died'));
+    services.speech.speakText = jest.fn().mockResolvedValueOnce().mockRejectedValue(new Error('Engine crashed'));
 
     expect(await playCall(prepareCall('native'), 2)).toBe(true);
   });

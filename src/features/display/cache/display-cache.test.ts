@@ -16,7 +16,7 @@ async function fillDisplay(display) {
 
 async function restartOffline(display) {
   display.database.dropPackets();
-  await display.start();
+  await display.startRuntime();
   return display.getState();
 }
 
@@ -43,7 +43,7 @@ test('a restart keeps the time at which the data was last confirmed', async () =
 
 test('saved calls of an earlier day are not shown', async () => {
   const display = await fillDisplay(await startDisplay());
-  display.stop();
+  display.stopRuntime();
   await advanceTime(DAY_MS);
 
   expect(await restartOffline(display)).toMatchObject({ hasData: true, recentCalls: [] });
@@ -65,7 +65,7 @@ test.each([
   void eraseData(display.services);
   display.makeCall('B2', 'Maria Alves');
   await advanceTime(0);
-  display.stop();
+  display.stopRuntime();
 
   expect(await display.sqlite.readFileText()).not.toContain('Maria');
 });
@@ -84,7 +84,7 @@ describe.each([
   async function startWithFile() {
     const display = await createDisplayHarness({ deviceConfig: { volume: 30 } });
     await prepareFile(display.sqlite);
-    await display.start();
+    await display.startRuntime();
     return display;
   }
 
@@ -104,9 +104,9 @@ describe.each([
 
 test('a purged file repeats no call', async () => {
   const display = await fillDisplay(await startDisplay());
-  display.stop();
+  display.stopRuntime();
   await display.sqlite.deleteDatabase();
-  await display.start();
+  await display.startRuntime();
   await advanceTime(30_000);
 
   expect(display.announcedCodes).toEqual(['B1']);
@@ -115,7 +115,7 @@ test('a purged file repeats no call', async () => {
 test('a database that never answers does not stop calls', async () => {
   const display = await createDisplayHarness();
   display.sqlite.runTask = () => new Promise(() => {});
-  await display.start();
+  await display.startRuntime();
   await advanceTime(10_000);
   display.makeCall('A1');
 

@@ -93,7 +93,7 @@ describe.each([
   async function startBeforeMidnight(leadMs) {
     const display = await createDisplayHarness({ serverTime: Date.parse(midnight) - leadMs });
     display.database.saveDocument('units', { id: UNIT_ID, timezone });
-    await display.start();
+    await display.startRuntime();
     return display;
   }
 
@@ -132,7 +132,7 @@ describe.each([
 describe('the heartbeat', () => {
   test('keeps its device id across a restart', async () => {
     const display = await startDisplay();
-    await display.start();
+    await display.startRuntime();
     const [first, second] = getHeartbeats(display);
 
     expect(second).toEqual({ device_id: first.device_id, unit_id: UNIT_ID, has_audio: true });
@@ -169,7 +169,7 @@ describe('a staff preview', () => {
   test('announces calls with no heartbeat and no cache', async () => {
     const display = await createDisplayHarness();
     const runTask = jest.spyOn(display.sqlite, 'runTask');
-    await display.start({ isPreview: true });
+    await display.startRuntime({ isPreview: true });
     display.makeCall('A1');
     await advanceTime(HOUR_MS);
 

@@ -15,7 +15,7 @@ export interface DisplayRuntime {
   /** Announces a sample call on this device only. */
   playTestCall(): void;
   /** Reads the cache, then connects. Returns the function that stops it. */
-  start(): () => void;
+  startRuntime(): () => void;
 }
 
 export function createDisplayRuntime(services: Services, options: DisplayRuntimeOptions): DisplayRuntime {
@@ -23,7 +23,7 @@ export function createDisplayRuntime(services: Services, options: DisplayRuntime
   const store = createDisplayStore();
   let session: ReturnType<typeof startDisplaySession> | null = null;
 
-  function start(): () => void {
+  function startRuntime(): () => void {
     const cache = isPreview ? absentDisplayCache : openDisplayCache(services, scope.unitId);
     let isStopped = false;
     void cache.readDisplay().then((saved) => {
@@ -31,10 +31,10 @@ export function createDisplayRuntime(services: Services, options: DisplayRuntime
     });
     return () => {
       isStopped = true;
-      session?.stop();
+      session?.stopSession();
       session = null;
     };
   }
 
-  return { store, start, playTestCall: () => session?.playTestCall() };
+  return { store, startRuntime, playTestCall: () => session?.playTestCall() };
 }

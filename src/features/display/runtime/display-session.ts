@@ -26,7 +26,7 @@ interface DisplaySessionOptions {
 
 const TEST_CALL_ID = 'test-call';
 
-/** One run of Display, from its saved state until `stop`: connects the listeners to the view and the announcements. */
+/** One run of Display, from its saved state until `stopSession`: connects the listeners to the view and the announcements. */
 export function startDisplaySession(services: Services, options: DisplaySessionOptions) {
   const { scope, isPreview, store, cache, saved } = options;
   const { database } = services;
@@ -119,13 +119,13 @@ export function startDisplaySession(services: Services, options: DisplaySessionO
       if (queue.hasCall(TEST_CALL_ID)) return;
       queue.enqueueCall({ id: TEST_CALL_ID, ...SAMPLE_CALLS[getSettings().language] });
     },
-    stop(): void {
+    stopSession(): void {
       isStopped = true;
       unsubscribeConfig();
-      monitor.stop();
-      heartbeat.stop();
-      queue.stop();
-      view.stop();
+      monitor.stopMonitor();
+      heartbeat.stopHeartbeat();
+      queue.stopQueue();
+      view.stopView();
     },
   };
 }

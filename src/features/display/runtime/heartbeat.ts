@@ -19,7 +19,7 @@ function getDeviceId({ storage, device }: Services, orgId: string): string {
 }
 
 /**
- * Tells staff that this display is up: at each `sendHeartbeat`, then every minute until `stop`.
+ * Tells staff that this display is up: at each `sendHeartbeat`, then every minute until `stopHeartbeat`.
  * Signs out if an admin has removed the display.
  */
 export function createHeartbeat(services: Services, { orgId, unitId }: UnitScope, hasAudio: () => boolean) {
@@ -37,5 +37,5 @@ export function createHeartbeat(services: Services, { orgId, unitId }: UnitScope
     }
   }
 
-  return { sendHeartbeat, stop: () => clearTimeout(timer) };
+  return { sendHeartbeat, stopHeartbeat: () => clearTimeout(timer) };
 }

@@ -84,7 +84,7 @@ export function createUnitView(services: Services, { store, cache, savedData, on
     store.setState({ lastUpdatedAtMs: data.lastUpdatedAtMs });
   }
 
-  function stop(): void {
+  function stopView(): void {
     clearTimeout(midnightTimer);
     saveData();
   }
@@ -96,7 +96,7 @@ export function createUnitView(services: Services, { store, cache, savedData, on
     publishData,
     confirmData,
     saveData,
-    stop,
+    stopView,
     getDayStartMs: () => dayStartMs,
     getSettings: () => data.settings,
   };

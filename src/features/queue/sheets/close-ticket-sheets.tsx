@@ -36,7 +36,7 @@ export function CloseTicketSheet({ ticket, status, unit, onClose }: CloseTicketS
       isBusy={updateStatus.isPending}
       error={updateStatus.error}
       onConfirm={() =>
-        updateStatus.run({ unit_id: unit.id, ticket_id: ticket.id, status }, { onSuccess: handleSuccess })
+        updateStatus.runAction({ unit_id: unit.id, ticket_id: ticket.id, status }, { onSuccess: handleSuccess })
       }
       onClose={onClose}
     >
@@ -65,7 +65,7 @@ export function StaleTicketsSheet({ unit, onClose }: { unit: Unit; onClose: () =
       isDestructive
       isBusy={cancelStale.isPending}
       error={cancelStale.error}
-      onConfirm={() => cancelStale.run({ unit_id: unit.id }, { onSuccess: handleSuccess })}
+      onConfirm={() => cancelStale.runAction({ unit_id: unit.id }, { onSuccess: handleSuccess })}
       onClose={onClose}
     />
   );

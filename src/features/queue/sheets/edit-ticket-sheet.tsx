@@ -35,7 +35,7 @@ export function EditTicketSheet({ ticket, view, onClose }: { ticket: Ticket; vie
     showToast({ tone: 'success', message: t('common.saved') });
   }
   const submitForm = handleSubmit((values) =>
-    updateTicket.run(
+    updateTicket.runAction(
       { ...pickChangedValues(values, initialValues), unit_id: ticket.unit_id, ticket_id: ticket.id },
       { onSuccess: handleSuccess },
     ),

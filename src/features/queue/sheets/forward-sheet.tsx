@@ -25,7 +25,7 @@ export function ForwardSheet({ ticket, view, onClose }: { ticket: Ticket; view: 
       onClose();
       showToast({ tone: 'success', message: t('queue.results.forwarded', { code: ticket.code, room: target.label }) });
     };
-    requeue.run({ unit_id: ticket.unit_id, ticket_id: ticket.id, service_point_id: target.value }, { onSuccess });
+    requeue.runAction({ unit_id: ticket.unit_id, ticket_id: ticket.id, service_point_id: target.value }, { onSuccess });
   }
 
   return (

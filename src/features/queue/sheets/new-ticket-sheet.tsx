@@ -74,7 +74,7 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
   const isCodeError = (error: unknown) => getErrorReason(error) === 'duplicate_code';
 
   const submitForm = handleSubmit((values) =>
-    createTicket.run(
+    createTicket.runAction(
       { ...values, unit_id: view.unit.id },
       {
         onSuccess({ code }) {

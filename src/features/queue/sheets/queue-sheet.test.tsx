@@ -8,7 +8,7 @@ import { listRequests, pressControl, renderQueue, TICKET_RESULT } from '../../..
 const WAITING = { code: 'A01', customer_name: 'Maria Santos' };
 const NAME_LABEL = 'Customer name (optional)';
 
-const succeed = () => TICKET_RESULT;
+const returnTicketResult = () => TICKET_RESULT;
 
 function buildRefusal(reason, params) {
   return () => Promise.reject(new AppError(reason, 'Simulated refusal', params));
@@ -32,7 +32,7 @@ describe('a new ticket', () => {
   });
 
   test('sends the normalized fields', async () => {
-    const services = await openNewTicketSheet({ handlers: { createTicket: succeed } });
+    const services = await openNewTicketSheet({ handlers: { createTicket: returnTicketResult } });
     await typeText(NAME_LABEL, ' Lucía  Fernández ');
     await typeText('Ticket code', ' xpto-1 ');
     await pressControl('Priority', 'radio');
@@ -54,7 +54,7 @@ describe('a new ticket', () => {
   });
 
   test('shows the assigned code, then an empty form for the next customer', async () => {
-    await openNewTicketSheet({ handlers: { createTicket: succeed } });
+    await openNewTicketSheet({ handlers: { createTicket: returnTicketResult } });
     await typeText(NAME_LABEL, 'Lucía');
     await pressControl('Add to queue');
     expect(await screen.findByText('A01')).toBeOnTheScreen();
@@ -124,7 +124,7 @@ describe('a waiting ticket', () => {
   });
 
   test('moves to the front', async () => {
-    const services = await openActions({ updateTicket: succeed });
+    const services = await openActions({ updateTicket: returnTicketResult });
 
     await pressControl('Move to the front');
 
@@ -132,7 +132,7 @@ describe('a waiting ticket', () => {
   });
 
   test('an edit sends only the changed field', async () => {
-    const services = await openActions({ updateTicket: succeed });
+    const services = await openActions({ updateTicket: returnTicketResult });
     await pressControl(/^Edit ticket/);
     await typeText(NAME_LABEL, 'Maria Souza');
 
@@ -144,7 +144,7 @@ describe('a waiting ticket', () => {
   });
 
   test('is cancelled only after a confirmation', async () => {
-    const services = await openActions({ updateTicketStatus: succeed });
+    const services = await openActions({ updateTicketStatus: returnTicketResult });
     await pressControl('Cancel ticket');
     expect(listRequests(services, 'updateTicketStatus')).toEqual([]);
 
@@ -156,7 +156,7 @@ describe('a waiting ticket', () => {
 
 test('forwards a ticket in service to the chosen room', async () => {
   const tickets = [{ ...WAITING, status: 'in_service', service_point_id: 'room-1' }];
-  const services = await renderQueue({ tickets, handlers: { requeueTicket: succeed } });
+  const services = await renderQueue({ tickets, handlers: { requeueTicket: returnTicketResult } });
   await pressControl('Forward');
   await pressControl('Room 02', 'radio');
 
