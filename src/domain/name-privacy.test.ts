@@ -9,6 +9,7 @@ const NAMES = [
   ['Santos,Maria', 'Maria Santos', 'Maria S.'],
   ['Maria Santos,', 'Maria Santos', 'Maria S.'],
   ['John Smith, Jr.', 'John Smith, Jr.', 'John S.'],
+  ['Maria Santos, MD', 'Maria Santos, MD', 'Maria S.'],
   ['Ana (Costa)', 'Ana (Costa)', 'Ana C.'],
   ['Ana Costa 912345678', 'Ana Costa 912345678', 'Ana C.'],
   ['حداد، ليلى', 'ليلى حداد', 'ليلى ح.'],

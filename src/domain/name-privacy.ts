@@ -2,7 +2,7 @@ import { NAME_PRIVACIES, type NamePrivacy } from './documents';
 import { normalizeText } from './text';
 
 const COMMA_PATTERN = /[,،]/;
-const SUFFIX_PATTERN = /, ?(jr|sr|ii|iii|iv)\.?$/i;
+const SUFFIX_PATTERN = /, ?(jr|sr|ii|iii|iv|md|phd|esq)\.?$/i;
 const LETTER_PATTERN = /\p{L}\p{M}*/u;
 /** Arabic words that form one given name with the next word: Abd, Abu and Umm. */
 const BOUND_WORDS = ['عبد', 'أبو', 'ابو', 'أم', 'ام'];

@@ -11,6 +11,7 @@ const TICKETS = [
 test.each([
   ['JOAO', ['A05']],
   ['avila jo', ['A05']],
+  ['joao-avila', ['A05']],
   ["o'brien", ['A06']],
   ['lukasz sondergard', ['B1']],
   ['احمد', ['B2']],

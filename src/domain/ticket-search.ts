@@ -4,6 +4,9 @@ import { normalizeTicketCode } from './ticket-code';
 
 type SearchableTicket = Pick<Ticket, 'code' | 'customer_name'>;
 
+/** A hyphen before a letter separates words, so "anne-marie" finds "Anne Marie" and "a-05" stays one code. */
+const HYPHEN_PATTERN = /\p{Pd}(?=\p{L})/gu;
+
 /** Letters that have no Unicode decomposition, as they are typed on a keyboard that lacks them. */
 const LETTER_SUBSTITUTES: Record<string, string> = { æ: 'ae', đ: 'd', ı: 'i', ł: 'l', ø: 'o', œ: 'oe', ß: 'ss' };
 
@@ -31,7 +34,7 @@ function getSearchText(ticket: SearchableTicket): string {
  * A blank `query` returns `tickets`.
  */
 export function searchTickets<Item extends SearchableTicket>(tickets: readonly Item[], query: string): readonly Item[] {
-  const words = splitSearchWords(query);
+  const words = splitSearchWords(query.replace(HYPHEN_PATTERN, ' '));
   if (words.length === 0) return tickets;
   const typedCode = normalizeTicketCode(query);
   return tickets.filter(
