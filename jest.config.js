@@ -18,7 +18,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      roots: ['<rootDir>/src', '<rootDir>/functions/src'],
+      roots: ['<rootDir>/src', '<rootDir>/functions/src', '<rootDir>/dev/emulators'],
       testMatch: ['**/*.test.ts'],
       transform: { '\\.ts$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
       moduleNameMapper,

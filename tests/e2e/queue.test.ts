@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@/domain/unit-time';
 
 import { openLiveDisplay, skipOverlay } from '../support/display-page';
-import { expect, test } from '../support/e2e-fixtures';
-import { seedTickets } from '../support/queue-actions';
+import { expect, test, VIEWPORTS } from '../support/e2e-fixtures';
+import { seedTicket, seedTickets } from '../support/queue-actions';
 import { readQueue } from '../support/queue-assertions';
 
 function getButton(page, name) {
@@ -84,4 +84,15 @@ test('a retry after a lost response makes no second call', async ({ organisation
   await Promise.all([phone.waitForResponse('**/callNextTicket'), pressButton(phone, 'Call next · S2')]);
 
   expect((await readQueue(organisation)).events).toMatchObject([{ ticket_code: 'S1' }]);
+});
+
+test('a tablet shows the waiting list beside the current ticket', async ({ organisation, openPhone }) => {
+  await seedTicket(organisation, 'called', { code: 'C1' });
+  await seedTicket(organisation, 'waiting', { code: 'W1' });
+
+  const tablet = await openPhone({ user: organisation.operator, viewport: VIEWPORTS.tablet });
+
+  const getStartX = async (code) => (await tablet.getByText(code, { exact: true }).boundingBox()).x;
+  expect(await getStartX('C1')).toBeLessThan(VIEWPORTS.tablet.width / 2);
+  expect(await getStartX('W1')).toBeGreaterThan(VIEWPORTS.tablet.width / 2);
 });

@@ -142,3 +142,41 @@ for (const [language, newTicketLabel] of [
     await saveSheetScreenshot(page, `queue-new-ticket-${language}`);
   });
 }
+
+/**
+ * Approximates a 200% system font scale, which a browser lacks: doubles each text, except that it applies the
+ * `maxFontSizeMultiplier` of the AppText variant with that font size.
+ */
+function scaleFonts(page) {
+  return page.evaluate(() => {
+    const multipliersBySize = { 44: 1.3, 28: 1.5, 15: 1.5, 12: 1.2 };
+    for (const element of document.querySelectorAll('[dir=auto]:not([aria-hidden]):not([data-scaled])')) {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      const multiplier = multipliersBySize[parseFloat(fontSize)] ?? 2;
+      element.style.fontSize = `${parseFloat(fontSize) * multiplier}px`;
+      element.style.lineHeight = `${parseFloat(lineHeight) * multiplier}px`;
+      element.dataset.scaled = 'true';
+    }
+  });
+}
+
+test('the staff tabs at 200% font scale', async ({ openPhone }) => {
+  const page = await openPhone({ user: (await createBusyClinic()).admin });
+  const readyTextsByTab = {
+    History: 'A59',
+    Reports: 'Arrivals by hour',
+    Manage: 'Team',
+    Account: 'Pair a TV',
+    Queue: 'A43',
+  };
+  for (const [tab, readyText] of Object.entries(readyTextsByTab)) {
+    await page.getByRole('tab', { name: tab }).click();
+    await expect(page.getByText(readyText, { exact: true }).filter({ visible: true }).first()).toBeVisible();
+    await scaleFonts(page);
+    await saveScreenshot(page, `font-scale-${tab.toLowerCase()}`);
+  }
+  await page.getByRole('button', { name: 'Ticket', exact: true }).click();
+  await expect(page.getByLabel('Ticket code')).toBeVisible();
+  await scaleFonts(page);
+  await saveScreenshot(page, 'font-scale-new-ticket');
+});

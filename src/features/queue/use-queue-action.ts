@@ -22,7 +22,7 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
 const getLastSuccess = memoizeByServices(() => ({ timeMs: 0 }));
 
 /**
- * A mutation for the queue function `name`. `run` adds the `request_id`, reuses it when the operator retries a
+ * A mutation for the queue function `name`. `runAction` adds the `request_id`, reuses it when the operator retries a
  * request that got no definite answer, and does nothing while `isPending`.
  */
 export function useQueueAction<Name extends QueueActionName>(name: Name) {

@@ -17,6 +17,13 @@ describe('the lists', () => {
     expect(display.getState().waitingCount).toBe(30);
   });
 
+  test('hold neither the priority nor the assistance flag of a ticket', async () => {
+    const display = await startDisplay();
+    display.addTicket('A1');
+
+    expect(Object.keys(display.getState().waitingTickets[0])).toEqual(['id', 'code', 'customer_name', 'created_at']);
+  });
+
   test('hold the newest 8 calls, newest first', async () => {
     const display = await startDisplay();
     buildCodes(10).forEach((code) => display.makeCall(code));
