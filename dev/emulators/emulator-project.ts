@@ -6,14 +6,6 @@ import { SAMPLE_FEED_SOURCE } from '../sample-feed';
 import { FUNCTIONS_REGION, LOOPBACK_HOST, type Ports } from './addresses';
 import { getRuntimeDirectory, ROOT_DIRECTORY } from './paths';
 
-/** The Functions emulator reloads on any write in its source directory, so an unchanged file is left alone. */
-function writeFileIfChanged(filePath: string, content: string): boolean {
-  if (fs.existsSync(filePath) && fs.readFileSync(filePath, 'utf8') === content) return false;
-  fs.mkdirSync(path.dirname(filePath), { recursive: true });
-  fs.writeFileSync(filePath, content);
-  return true;
-}
-
 function readRootFile(relativePath: string): string {
   return fs.readFileSync(path.join(ROOT_DIRECTORY, relativePath), 'utf8');
 }
@@ -54,8 +46,8 @@ function buildFunctionsEnv(ports: Ports): string {
     .join('');
 }
 
-/** Builds the functions and writes the Firebase project that the emulators run. Returns whether a file changed. */
-export function writeEmulatorProject(host: string, ports: Ports): boolean {
+/** Builds the functions, and returns the files of the Firebase project that the emulators run. */
+function buildProjectFiles(host: string, ports: Ports): { filePath: string; content: string }[] {
   execFileSync('npm', ['run', '--silent', 'build', '--workspace', 'functions'], {
     cwd: ROOT_DIRECTORY,
     stdio: 'inherit',
@@ -69,7 +61,22 @@ export function writeEmulatorProject(host: string, ports: Ports): boolean {
     'functions/bundle.js': readRootFile('functions/lib/index.js'),
     'functions/.env.local': buildFunctionsEnv(ports),
   };
-  return Object.entries(files)
-    .map(([name, content]) => writeFileIfChanged(path.join(getRuntimeDirectory(ports), name), content))
-    .includes(true);
+  return Object.entries(files).map(([name, content]) => ({
+    filePath: path.join(getRuntimeDirectory(ports), name),
+    content,
+  }));
+}
+
+export function writeEmulatorProject(host: string, ports: Ports): void {
+  for (const { filePath, content } of buildProjectFiles(host, ports)) {
+    fs.mkdirSync(path.dirname(filePath), { recursive: true });
+    fs.writeFileSync(filePath, content);
+  }
+}
+
+/** Returns whether the emulators on `ports` were started with the current functions and rules. */
+export function isEmulatorProjectCurrent(host: string, ports: Ports): boolean {
+  return buildProjectFiles(host, ports).every(
+    ({ filePath, content }) => fs.existsSync(filePath) && fs.readFileSync(filePath, 'utf8') === content,
+  );
 }
