@@ -20,7 +20,14 @@ export function Chip({ label, accessibilityLabel = label, startIcon, endIcon, ..
     <Touchable aria-label={accessibilityLabel} style={styles.touchTarget} {...props}>
       <View style={styles.chip}>
         {startIcon && <Icon name={startIcon} size={17} />}
-        <AppText variant="caption" weight="semibold" color="textPrimary" numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="caption"
+          weight="semibold"
+          color="textPrimary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {endIcon && <Icon name={endIcon} size={17} />}

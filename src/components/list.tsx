@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/theme';
 
@@ -54,6 +54,9 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
+/** Above this scale, a value beside the title would break the title's words. */
+const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
+
 export function ListRow(props: ListRowProps) {
   const {
     title,
@@ -68,22 +71,25 @@ export function ListRow(props: ListRowProps) {
     onPress,
   } = props;
   const chevron = onPress && !isDestructive && <Icon name="chevron-forward" size={18} color="textSecondary" />;
+  const isValueBelowTitle = useWindowDimensions().fontScale > MAX_INLINE_VALUE_FONT_SCALE;
+  const valueText = !!value && (
+    <AppText
+      weight={onPress ? 'semibold' : 'regular'}
+      color={onPress ? 'link' : 'textSecondary'}
+      style={!isValueBelowTitle && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'textSecondary'} />}
       <View style={styles.texts}>
         <AppText color={isDestructive ? 'error' : 'textPrimary'}>{title}</AppText>
         {!!subtitle && <AppText variant="caption">{subtitle}</AppText>}
+        {isValueBelowTitle && valueText}
       </View>
-      {!!value && (
-        <AppText
-          weight={onPress ? 'semibold' : 'regular'}
-          color={onPress ? 'link' : 'textSecondary'}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
+      {!isValueBelowTitle && valueText}
       {accessory ?? chevron}
     </>
   );
