@@ -1,4 +1,3 @@
-import { PROJECT_ID } from '../../dev/emulators/addresses';
 import {
   createOrganisation,
   getField,
@@ -8,21 +7,12 @@ import {
   signIn,
   signUp,
 } from '../support/auth-flows';
+import { clearEmulators } from '../support/clear-emulators';
 import { waitUntilLive } from '../support/display-page';
 import { expect, test, VIEWPORTS } from '../support/e2e-fixtures';
-import { testOrigins } from '../support/test-ports';
 
 const OWNER = { email: 'owner@harbour.test', password: 'owner-password' };
 const OPERATOR = { email: 'operator@harbour.test', password: 'operator-password' };
-
-/** Safe because end-to-end tests run one at a time and each creates its own data. */
-async function clearEmulators() {
-  const urls = [
-    `${testOrigins.auth}/emulator/v1/projects/${PROJECT_ID}/accounts`,
-    `${testOrigins.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`,
-  ];
-  for (const url of urls) expect((await fetch(url, { method: 'DELETE' })).ok).toBe(true);
-}
 
 test('an empty project reaches a calling TV through the screens alone', async ({ openPhone, openTv }) => {
   await clearEmulators();
