@@ -1,9 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { readStoredValue, writeStoredValue } from '@/services/key-value-storage';
+import type { Services } from '@/services/services';
 import { memoizeByServices, useServices } from '@/services/services-context';
+import type { Unsubscribe } from '@/services/unsubscribe';
 
 const STORAGE_KEY = 'server-clock-offset';
 /** A smaller correction is network jitter, and would only make the clock step back and forth. */
@@ -42,27 +44,41 @@ export const getServerClock = memoizeByServices(({ storage }) => {
   };
 });
 
-/** Returns server time, updated at each multiple of `intervalMs`, on a correction and on resume. */
+/** Calls `onTick` at each multiple of `intervalMs` in server time, on a correction and on resume. */
+function subscribeToTicks(services: Services, intervalMs: number, onTick: (nowMs: number) => void): Unsubscribe {
+  const clock = getServerClock(services);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function emitTick(): void {
+    const nowMs = clock.getNowMs();
+    onTick(nowMs);
+    clearTimeout(timer);
+    timer = setTimeout(emitTick, intervalMs - (nowMs % intervalMs));
+  }
+  emitTick();
+  const subscriptions = [clock.subscribeToCorrection(emitTick), services.device.subscribeToResume(emitTick)];
+  return () => {
+    clearTimeout(timer);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}
+
+/** Returns server time, and renders the calling component again every `intervalMs`. */
 export function useServerNow(intervalMs: number): number {
   const services = useServices();
-  const clock = getServerClock(services);
-  const [nowMs, setNowMs] = useState(clock.getNowMs);
-
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    function updateNow(): void {
-      const currentMs = clock.getNowMs();
-      setNowMs(currentMs);
-      clearTimeout(timer);
-      timer = setTimeout(updateNow, intervalMs - (currentMs % intervalMs));
-    }
-    updateNow();
-    const subscriptions = [clock.subscribeToCorrection(updateNow), services.device.subscribeToResume(updateNow)];
-    return () => {
-      clearTimeout(timer);
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-    };
-  }, [clock, intervalMs, services]);
-
+  const [nowMs, setNowMs] = useState(getServerClock(services).getNowMs);
+  useEffect(() => subscribeToTicks(services, intervalMs, setNowMs), [intervalMs, services]);
   return nowMs;
+}
+
+/** Evaluates `selectValue` every `intervalMs`, and renders the calling component again only when its result changes. */
+export function useServerTimeSelector<Value extends boolean | number>(
+  intervalMs: number,
+  selectValue: (nowMs: number) => Value,
+): Value {
+  const services = useServices();
+  const subscribeToClock = useCallback(
+    (onTick: () => void) => subscribeToTicks(services, intervalMs, onTick),
+    [intervalMs, services],
+  );
+  return useSyncExternalStore(subscribeToClock, () => selectValue(getServerClock(services).getNowMs()));
 }

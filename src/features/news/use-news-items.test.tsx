@@ -26,13 +26,16 @@ function disconnectFeed() {
   delete services.functions.handlers.newsFeed;
 }
 
-async function renderNews(initialProps = OPTIONS) {
-  const wrapper = ({ children }) => (
+function Providers({ children }) {
+  return (
     <ServicesContext value={services}>
       <QueryClientProvider client={getQueryClient(services)}>{children}</QueryClientProvider>
     </ServicesContext>
   );
-  const hook = renderHook(useNewsItems, { wrapper, initialProps });
+}
+
+async function renderNews(initialProps = OPTIONS) {
+  const hook = renderHook(useNewsItems, { wrapper: Providers, initialProps });
   await advanceTime();
   return { ...hook, getTitles: () => hook.result.current.map((item) => item.title) };
 }

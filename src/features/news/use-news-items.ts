@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MAX_NEWS_CACHE_AGE_MS, type NewsItem } from '@/domain/callables/news';
 import type { UnitSettings } from '@/domain/documents';
 import { MINUTE_MS } from '@/domain/unit-time';
-import { useServerNow } from '@/features/connection/server-clock';
+import { useServerTimeSelector } from '@/features/connection/server-clock';
 import { readNewsItems, saveNewsItems, type CachedNewsItem } from '@/features/display/cache/news-cache';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/services-context';
@@ -32,7 +32,6 @@ async function fetchAndSaveItems(services: Services, unitId: string, signal: Abo
 /** Returns the unit's headlines, newest first: the fetched ones, or else the saved ones, until they are 6 hours old. */
 export function useNewsItems({ unitId, settings, isEnabled }: NewsOptions): NewsItem[] {
   const services = useServices();
-  const nowMs = useServerNow(MINUTE_MS);
   const feedKey = [unitId, settings?.news_feed_id, settings?.language];
   const enabled = isEnabled && settings !== null;
 
@@ -54,6 +53,8 @@ export function useNewsItems({ unitId, settings, isEnabled }: NewsOptions): News
   });
 
   const items = fetched.data ?? saved.data ?? [];
-  const isExpired = items.some((item) => nowMs - item.fetched_at >= MAX_NEWS_CACHE_AGE_MS);
+  const isExpired = useServerTimeSelector(MINUTE_MS, (nowMs) =>
+    items.some((item) => nowMs - item.fetched_at >= MAX_NEWS_CACHE_AGE_MS),
+  );
   return !enabled || isExpired || items.length === 0 ? NO_ITEMS : items;
 }

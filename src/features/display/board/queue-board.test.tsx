@@ -151,6 +151,16 @@ test('renders no queue card on a headline change', async () => {
   expect(countRenderedCards(previousProps)).toBe(0);
 });
 
+test('renders no queue card when the clock reaches the next minute', async () => {
+  await renderQueue(12, { handlers });
+  await screen.findByText('First headline');
+  const previousProps = listCardProps();
+
+  await advanceTime(60_000);
+
+  expect(countRenderedCards(previousProps)).toBe(0);
+});
+
 test('renders no queue card while the overlay flashes', async () => {
   const services = await renderQueue(12);
   await saveCallEvent(services, 1);

@@ -5,7 +5,7 @@ import { estimateTextWidth, fitLineFontSize } from '@/components/tv/text-fit';
 import { createTvStyles, useTvCanvas } from '@/components/tv/tv-canvas';
 import { TvText } from '@/components/tv/tv-text';
 import { getElapsedMinutes } from '@/domain/unit-time';
-import { useServerNow } from '@/features/connection/server-clock';
+import { useServerTimeSelector } from '@/features/connection/server-clock';
 import { useLocale } from '@/i18n';
 import { colors, tvRadii } from '@/theme';
 
@@ -38,7 +38,7 @@ const MIN_LARGE_DETAILS_WIDTH = 150;
 
 function WaitingMinutes({ createdAtMs, size }: { createdAtMs: number; size: number }) {
   const { t } = useLocale();
-  const minutes = getElapsedMinutes(createdAtMs, useServerNow(MINUTES_REFRESH_MS));
+  const minutes = useServerTimeSelector(MINUTES_REFRESH_MS, (nowMs) => getElapsedMinutes(createdAtMs, nowMs));
   return (
     <TvText size={size} weight="semibold" color="textSecondary" numberOfLines={1}>
       {t('common.minutes', { value: minutes })}

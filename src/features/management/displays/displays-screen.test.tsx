@@ -4,6 +4,7 @@ import { HOUR_MS } from '@/domain/unit-time';
 
 import { ORG_ID, UNIT_KEYS, USER_ID } from '../../../../tests/support/fake-services';
 import { getCallInputs, pressControl, renderManage } from '../../../../tests/support/render-manage';
+import { TEST_START_MS } from '../../../../tests/support/test-clock';
 
 function renderWithHeartbeats(heartbeats) {
   return renderManage('/manage/tvs', {
@@ -19,7 +20,7 @@ function renderWithHeartbeats(heartbeats) {
 
 test.each([
   ['Online', [{ last_seen_at: 0 }, {}]],
-  ['Last seen 3 hours ago', [{ last_seen_at: Date.now() - 3 * HOUR_MS }]],
+  ['Last seen 3 hours ago', [{ last_seen_at: TEST_START_MS - 3 * HOUR_MS }]],
   ['Audio unavailable', [{ has_audio: false }]],
   ['Not showing a unit yet', []],
 ])('shows the state "%s"', async (expectedText, heartbeats) => {
