@@ -1,4 +1,4 @@
-import { createContext, use, useDeferredValue } from 'react';
+import { createContext, use, useDeferredValue, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { DisplayState, DisplayStore } from './runtime/display-store';
@@ -12,9 +12,20 @@ export function useDisplayState<Value>(selectValue: (state: DisplayState) => Val
   return useStore(store, selectValue);
 }
 
-/** For the board's lists. A call changes them together with the overlay, which must render and paint first. */
-export function useDeferredDisplayState<Value>(selectValue: (state: DisplayState) => Value): Value {
-  return useDeferredValue(useDisplayState(selectValue));
+export function useIsCalling(): boolean {
+  return useDisplayState((state) => state.currentAnnouncement !== null);
+}
+
+/**
+ * For the board's lists, which a call changes. The result stays the same while the overlay covers them, so the overlay
+ * paints first and the cards move once they can be seen. It is deferred because a list's snapshot can precede the call's.
+ */
+export function useBoardState<Value>(selectValue: (state: DisplayState) => Value): Value {
+  const latestValue = useDeferredValue(useDisplayState(selectValue));
+  const isCalling = useIsCalling();
+  const [visibleValue, setVisibleValue] = useState(latestValue);
+  if (!isCalling && visibleValue !== latestValue) setVisibleValue(latestValue);
+  return visibleValue;
 }
 
 export function useUnitTimezone(): string {

@@ -18,7 +18,7 @@ import { useLocale } from '@/i18n';
 import { useServices } from '@/services/services-context';
 
 import { QueueBoard } from './board/queue-board';
-import { DisplayStoreContext, useDisplayState } from './display-context';
+import { DisplayStoreContext, useDisplayState, useIsCalling } from './display-context';
 import { RestartBoundary } from './restart-boundary';
 import { useDisplayRuntime } from './runtime/use-display-runtime';
 
@@ -84,7 +84,7 @@ function CurrentCall() {
 /** The board, then Settings or a dialog, then the call. Panels are state and not routes, so calls play over them. */
 function DisplayLayers({ onClosePreview, onTestCall }: { onClosePreview?: () => void; onTestCall: () => void }) {
   const [panel, setPanel] = useState<Panel | null>(null);
-  const isCalling = useDisplayState((state) => state.currentAnnouncement !== null);
+  const isCalling = useIsCalling();
   const openSettings = () => setPanel('settings');
   const closePanel = () => setPanel(null);
 

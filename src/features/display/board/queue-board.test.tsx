@@ -171,3 +171,13 @@ test('renders no queue card while the overlay flashes', async () => {
   expect(screen.getByTestId('call-overlay')).toBeOnTheScreen();
   expect(countRenderedCards(previousProps)).toBe(0);
 });
+
+test('lists a call when its overlay ends, and not under it', async () => {
+  const services = await renderQueue(0);
+  await saveCallEvent(services, 1);
+  expect(screen.queryByTestId('recent-call', { includeHiddenElements: true })).toBeNull();
+
+  await advanceTime(15_000);
+
+  expect(screen.getByTestId('recent-call')).toHaveTextContent(/B1/);
+});

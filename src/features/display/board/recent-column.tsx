@@ -8,7 +8,7 @@ import { useLocale } from '@/i18n';
 import { colors, tvRadii } from '@/theme';
 import { formatClockTime } from '@/time-format';
 
-import { useDeferredDisplayState, useUnitTimezone } from '../display-context';
+import { useBoardState, useUnitTimezone } from '../display-context';
 import type { RecentCall } from '../runtime/unit-data';
 import { BoardColumn, EmptyColumn } from './board-column';
 import { CARD_GAP, LARGE_CODE_SIZE, type RecentLayout } from './board-layout';
@@ -84,7 +84,7 @@ export function RecentColumn({ layout, isLargeText }: { layout: RecentLayout; is
   const { t } = useLocale();
   const { scale } = useTvCanvas();
   const styles = useStyles();
-  const [latestCall, ...olderCalls] = useDeferredDisplayState((state) => state.recentCalls);
+  const [latestCall, ...olderCalls] = useBoardState((state) => state.recentCalls);
   const earlierCalls = olderCalls.slice(0, layout.earlierCallLimit);
   const EarlierCall = isLargeText ? LargeEarlierCall : StandardEarlierCall;
 

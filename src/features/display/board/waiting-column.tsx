@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTvCanvas } from '@/components/tv/tv-canvas';
 import { useLocale } from '@/i18n';
 
-import { useDeferredDisplayState } from '../display-context';
+import { useBoardState } from '../display-context';
 import { BoardColumn, EmptyColumn } from './board-column';
 import { CARD_GAP, type WaitingLayout } from './board-layout';
 import { WaitingCard } from './waiting-card';
@@ -11,8 +11,8 @@ import { WaitingCard } from './waiting-card';
 export function WaitingColumn({ layout, isLargeText }: { layout: WaitingLayout; isLargeText: boolean }) {
   const { t } = useLocale();
   const { scale, isCompact } = useTvCanvas();
-  const tickets = useDeferredDisplayState((state) => state.waitingTickets).slice(0, layout.limit);
-  const waitingCount = useDeferredDisplayState((state) => state.waitingCount);
+  const tickets = useBoardState((state) => state.waitingTickets).slice(0, layout.limit);
+  const waitingCount = useBoardState((state) => state.waitingCount);
   const hiddenCount = tickets.length === layout.limit ? waitingCount - layout.limit : 0;
   const rowCount = Math.ceil((isCompact ? tickets.length : layout.limit) / layout.columnCount);
   const rowPitch = layout.cardHeight + CARD_GAP;
