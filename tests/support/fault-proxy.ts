@@ -131,7 +131,7 @@ async function startFaultProxy() {
     },
     /** Whether the emulator is about to answer a health check. */
     hasOpenHealthCheck: () => links.firestore.listOpenUrls().some(isHealthCheck),
-    stop() {
+    stopProxy() {
       for (const server of servers) server.close().closeAllConnections();
     },
   };
@@ -142,6 +142,6 @@ export const test = appTest.extend({
   faultProxy: async ({}, use) => {
     const proxy = await startFaultProxy();
     await use(proxy);
-    proxy.stop();
+    proxy.stopProxy();
   },
 });

@@ -46,18 +46,25 @@ export async function openProxiedDisplay(
     await expect.poll(checkOrAdvance, { intervals: [50], timeout: 90_000, message: `${isMet}` }).toBe(true);
   }
 
-  /** Stores the next call, with code C1, C2 and so on, at the advanced server time. Returns the code. */
-  async function storeCall(fields = {}) {
-    callCount += 1;
-    const code = `C${callCount}`;
+  /** Stores one call for each entry of `calls`, with codes C1, C2 and so on, at the advanced server time. */
+  async function storeCalls(calls) {
     const createdAtMs = Date.now() + advancedMs;
-    await seedCalls(organisation, [{ sequence: callCount, ticket_code: code, created_at: createdAtMs, ...fields }]);
+    const events = await seedCalls(
+      organisation,
+      calls.map((fields) => {
+        callCount += 1;
+        return { sequence: callCount, ticket_code: `C${callCount}`, created_at: createdAtMs, ...fields };
+      }),
+    );
     await updateStoredDocument('queueStates', organisation.unit.id, { call_sequence: callCount, revision: callCount });
-    return code;
+    return events.map((event) => event.ticket_code);
   }
 
+  /** Stores the next call and returns its code. */
+  const storeCall = async () => (await storeCalls([{}]))[0];
+
   const hasStatus = (status) => page.getByTestId(`connection-${status}`).isVisible();
-  return { page, remote, advanceTime, advanceUntil, storeCall, hasStatus };
+  return { page, remote, advanceTime, advanceUntil, storeCall, storeCalls, hasStatus };
 }
 
 /** Returns the ticket code in the default English phrase `text`. */
