@@ -14,6 +14,21 @@ const NAMES = [
   ['Ana Costa 912345678', 'Ana Costa 912345678', 'Ana C.'],
   ['حداد، ليلى', 'ليلى حداد', 'ليلى ح.'],
   ['عبد الرحمن الشامي', 'عبد الرحمن الشامي', 'عبد الرحمن ش.'],
+  ['Smith, Dr. John', 'Dr. John Smith', 'John S.'],
+  ['Dr. John Smith', 'Dr. John Smith', 'John S.'],
+  ['MRS JANE SMITH', 'MRS JANE SMITH', 'JANE S.'],
+  ['Prof. Dr. Ana Lima', 'Prof. Dr. Ana Lima', 'Ana L.'],
+  ['Doña Lucía García', 'Doña Lucía García', 'Lucía G.'],
+  ['Sr.ª Maria da Silva', 'Sr.ª Maria da Silva', 'Maria S.'],
+  ['Mme Camille Martin', 'Mme Camille Martin', 'Camille M.'],
+  ['Dott.ssa Giulia Rossi', 'Dott.ssa Giulia Rossi', 'Giulia R.'],
+  ['د. عبد الرحمن الشامي', 'د. عبد الرحمن الشامي', 'عبد الرحمن ش.'],
+  ['الأستاذة ليلى حداد', 'الأستاذة ليلى حداد', 'ليلى ح.'],
+  ['Dr. Smith', 'Dr. Smith', 'Dr. S.'],
+  ['Dr. Smith 912345678', 'Dr. Smith 912345678', 'Dr. S.'],
+  ['Mrs da Silva', 'Mrs da Silva', 'Mrs S.'],
+  ['Don Smith', 'Don Smith', 'Don S.'],
+  ['Drew John Smith', 'Drew John Smith', 'Drew S.'],
 ];
 
 test.each(NAMES)('masks %j as %j in full and %j with an initial', (name, full, initial) => {

@@ -1,4 +1,5 @@
 import { NAME_PRIVACIES, type NamePrivacy } from './documents';
+import { removeHonorifics } from './honorifics';
 import { normalizeText } from './text';
 
 const COMMA_PATTERN = /[,،]/;
@@ -26,7 +27,7 @@ function findInitial(word: string): string | undefined {
 }
 
 function abbreviateName(words: string[]): string {
-  const nameWords = words.filter((word) => LETTER_OR_DIGIT_PATTERN.test(word));
+  const nameWords = removeHonorifics(words.filter((word) => LETTER_OR_DIGIT_PATTERN.test(word)));
   const givenWordCount = BOUND_WORDS.includes(nameWords[0] ?? '') ? 2 : 1;
   const givenName = nameWords.slice(0, givenWordCount).join(' ');
   const initial = nameWords.slice(givenWordCount).map(findInitial).filter(Boolean).pop();
