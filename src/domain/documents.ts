@@ -44,6 +44,8 @@ export const documentSchemas = {
     role: z.enum(ROLES),
     name: z.string().default(''),
     approved_by: optionalTextSchema,
+    // The `request_id` of the invitation that created this StaffUser, if one did.
+    invitation_request_id: z.string().optional(),
   }),
   staffPreferences: z.object({
     ...organisationFields,

@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { contracts } from '@/domain/callables';
 import { adminContracts } from '@/domain/callables/admin';
 
-import { createTestOrganisation, emulatorAdmin, readStoredDocuments } from '../support/test-organisation';
+import {
+  createTestEmail,
+  createTestOrganisation,
+  emulatorAdmin,
+  readStoredDocuments,
+} from '../support/test-organisation';
 
 const COLLECTIONS = ['organisations', 'staffUsers', 'units', 'unitSettings', 'servicePoints', 'displayHeartbeats'];
 
@@ -26,7 +31,7 @@ beforeAll(async () => {
     saveUnit: { unit_id, name: 'Renamed', city: '', timezone: 'UTC', code_prefix: 'B', priority_offset_minutes: 5 },
     saveServicePoint: { service_point_id: room1.id, unit_id, label: 'Renamed', kind: 'room', active: true },
     saveUnitSettings: { unit_id, call_mode: 'code' },
-    inviteStaffUser: { email: `${randomUUID()}@t.co`, role: 'admin' },
+    inviteStaffUser: { request_id: randomUUID(), email: createTestEmail(), role: 'admin' },
     updateStaffRole: { user_id: operator.id, role: 'admin' },
     removeStaffUser: { user_id: operator.id },
     removeDisplay: { display_id: pairedDisplay.id },

@@ -13,8 +13,8 @@ import {
 } from '../support/test-organisation';
 import { waitUntil } from '../support/wait-until';
 
-function inviteOperator(admin, email) {
-  return admin.callFunction('inviteStaffUser', { email, role: 'operator' });
+function inviteOperator(admin, email, fields = {}) {
+  return admin.callFunction('inviteStaffUser', { request_id: randomUUID(), email, role: 'operator', ...fields });
 }
 
 async function createPairedDisplay(orgId, approverId) {
@@ -67,6 +67,71 @@ describe('inviteStaffUser', () => {
 
     expect(await inviteOperator(admin, email)).toEqual({ user_id: uid, needs_password: false });
     expect(await postAuthRequest('signInWithPassword', { email, password })).toMatchObject({ localId: uid });
+  });
+
+  test('refuses a second invitation of the same email', async () => {
+    const { admin } = await createEmptyTestOrganisation();
+    const email = createTestEmail();
+    await inviteOperator(admin, email);
+
+    await expect(inviteOperator(admin, email)).rejects.toMatchObject({ reason: 'already_staff' });
+  });
+
+  describe('with a repeated request_id', () => {
+    const fields = { request_id: randomUUID() };
+    let admin;
+    let email;
+
+    beforeEach(async () => {
+      ({ admin } = await createEmptyTestOrganisation());
+      email = createTestEmail();
+    });
+
+    test('returns the first result for a new account', async () => {
+      const { user_id } = await inviteOperator(admin, email, fields);
+
+      expect(await inviteOperator(admin, email, fields)).toEqual({ user_id, needs_password: true });
+    });
+
+    test('returns the first result for a verified account', async () => {
+      const account = await createTestAccount({ emailVerified: true });
+      const firstResult = await inviteOperator(admin, account.email, fields);
+
+      expect(await inviteOperator(admin, account.email, fields)).toEqual(firstResult);
+    });
+
+    test('saves an edited role', async () => {
+      const { user_id } = await inviteOperator(admin, email, fields);
+
+      await inviteOperator(admin, email, { ...fields, role: 'display' });
+
+      expect(await readStoredDocument('staffUsers', user_id)).toMatchObject({ role: 'display' });
+    });
+
+    test('creates the account that an interrupted attempt did not', async () => {
+      const { user_id } = await inviteOperator(admin, email, fields);
+      await emulatorAdmin.auth.deleteUser(user_id);
+
+      await inviteOperator(admin, email, fields);
+
+      expect((await emulatorAdmin.auth.getUserByEmail(email)).uid).toBe(user_id);
+    });
+
+    test('gives two concurrent copies the same StaffUser', async () => {
+      const [first, second] = await Promise.all([1, 2].map(() => inviteOperator(admin, email, fields)));
+
+      expect(second).toEqual(first);
+      expect(await readStoredDocument('staffUsers', first.user_id)).toMatchObject({ email });
+    });
+
+    test("refuses another organisation's admin", async () => {
+      const other = await createEmptyTestOrganisation();
+      await inviteOperator(admin, email, fields);
+
+      await expect(inviteOperator(other.admin, email, fields)).rejects.toMatchObject({
+        reason: 'staff_of_other_organisation',
+      });
+    });
   });
 });
 

@@ -1,6 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { createFunctionCaller, createTestOrganisation, readStoredDocument } from '../support/test-organisation';
+import { Firestore } from 'firebase-admin/firestore';
+
+import { recordDisplayHeartbeat } from '../../functions/src/displays';
+import {
+  createFunctionCaller,
+  createTestOrganisation,
+  readStoredDocument,
+  updateStoredDocument,
+} from '../support/test-organisation';
+import { callInProcess, runBeforeNextCall } from './call-in-process';
+
+afterEach(() => jest.restoreAllMocks());
 
 function buildInput(organisation, fields = {}) {
   return { device_id: randomUUID(), unit_id: organisation.unit.id, has_audio: false, ...fields };
@@ -42,5 +53,37 @@ test("refuses another organisation's unit", async () => {
 
   await expect(organisation.display.callFunction('recordDisplayHeartbeat', buildInput(other))).rejects.toMatchObject({
     reason: 'not_found',
+  });
+});
+
+describe.each([
+  ['a display that is signed in with a password', {}],
+  ['a paired display', { email: '' }],
+])('the removal of %s', (_description, staffUserFields) => {
+  let organisation;
+  let input;
+
+  const removeDisplay = () => organisation.admin.callFunction('removeDisplay', { display_id: input.device_id });
+  const sendHeartbeat = () => callInProcess(recordDisplayHeartbeat, organisation.display, input);
+
+  beforeEach(async () => {
+    organisation = await createTestOrganisation();
+    await updateStoredDocument('staffUsers', organisation.display.id, { name: 'Lobby', ...staffUserFields });
+    input = buildInput(organisation);
+    await sendHeartbeat();
+  });
+
+  test('is reported to a heartbeat that was authorized before it', async () => {
+    runBeforeNextCall(Firestore.prototype, 'runTransaction', removeDisplay);
+
+    expect(await sendHeartbeat()).toEqual({ is_removed: true });
+  });
+
+  test('is not undone by a heartbeat that was authorized before it', async () => {
+    runBeforeNextCall(Firestore.prototype, 'runTransaction', removeDisplay);
+
+    await sendHeartbeat();
+
+    expect(await readStoredDocument('displayHeartbeats', input.device_id)).toBeNull();
   });
 });

@@ -6,8 +6,8 @@ import { AppError } from '@/domain/app-error';
 
 import { defineCallable } from '../shared/define-callable';
 import { getDatabase } from '../shared/firebase';
+import { createInTransaction, readInTransaction } from '../shared/transactions';
 import { isListedCreator } from './creator-emails';
-import { createInTransaction, readInTransaction } from './transactions';
 
 const creatorEmails = defineString('ORGANISATION_CREATOR_EMAILS', {
   default: '',

@@ -1,8 +1,8 @@
 import { isPairedDisplay } from '@/domain/paired-display';
 
+import { recordDisplayRemoval } from '../displays/display-removals';
 import { defineCallable } from '../shared/define-callable';
 import { readDocument, requireOrgDocument } from '../shared/documents';
-import { recordDisplayRemoval } from './display-removals';
 import { deleteStaffUsers } from './staff-users';
 
 export const removeDisplay = defineCallable('removeDisplay', async ({ display_id }, caller) => {

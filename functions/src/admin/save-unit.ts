@@ -1,7 +1,7 @@
 import { defineCallable } from '../shared/define-callable';
 import { getDocumentRef, requireOrgDocument } from '../shared/documents';
 import { getDatabase } from '../shared/firebase';
-import { createInTransaction, readInTransaction } from './transactions';
+import { createInTransaction, readInTransaction } from '../shared/transactions';
 
 export const saveUnit = defineCallable('saveUnit', async (input, { org_id }) => {
   const { unit_id, name, city, timezone, code_prefix, priority_offset_minutes } = input;

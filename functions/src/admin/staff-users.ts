@@ -2,8 +2,9 @@ import { AppError } from '@/domain/app-error';
 import type { StaffUser } from '@/domain/documents';
 import { isPairedDisplay } from '@/domain/paired-display';
 
-import { getDocumentRef, readOrgDocument, readQuery } from '../shared/documents';
+import { getDocumentRef, readOrgDocument } from '../shared/documents';
 import { getAdminAuth, getDatabase } from '../shared/firebase';
+import { readQueryInTransaction } from '../shared/transactions';
 import { ignoreMissingAccount } from './auth-accounts';
 
 /** Returns the StaffUser `userId` of `orgId`. Throws for the owner and for a paired display, whose roles are fixed. */
@@ -25,21 +26,24 @@ function endAccountSessions(staffUser: StaffUser): Promise<void> {
   return isPairedDisplay(staffUser) ? auth.deleteUser(staffUser.id) : auth.revokeRefreshTokens(staffUser.id);
 }
 
-/** Deletes `staffUsers` with their preferences and heartbeats in one batch, then ends their sessions. */
+/** Deletes `staffUsers` with their preferences and heartbeats in one transaction, then ends their sessions. */
 export async function deleteStaffUsers(staffUsers: StaffUser[]): Promise<void> {
-  const heartbeats = await Promise.all(
-    staffUsers.map(({ id, org_id }) =>
-      readQuery({ collection: 'displayHeartbeats', orgId: org_id, filters: [['user_id', '==', id]] }),
-    ),
-  );
-
-  const batch = getDatabase().batch();
-  for (const { id } of staffUsers) {
-    batch.delete(getDocumentRef('staffUsers', id));
-    batch.delete(getDocumentRef('staffPreferences', id));
-  }
-  for (const { id } of heartbeats.flat()) batch.delete(getDocumentRef('displayHeartbeats', id));
-  await batch.commit();
+  await getDatabase().runTransaction(async (transaction) => {
+    const heartbeatLists = await Promise.all(
+      staffUsers.map(({ id, org_id }) =>
+        readQueryInTransaction(transaction, {
+          collection: 'displayHeartbeats',
+          orgId: org_id,
+          filters: [['user_id', '==', id]],
+        }),
+      ),
+    );
+    for (const { id } of staffUsers) {
+      transaction.delete(getDocumentRef('staffUsers', id));
+      transaction.delete(getDocumentRef('staffPreferences', id));
+    }
+    for (const { id } of heartbeatLists.flat()) transaction.delete(getDocumentRef('displayHeartbeats', id));
+  });
 
   await Promise.all(staffUsers.map((staffUser) => ignoreMissingAccount(endAccountSessions(staffUser))));
 }

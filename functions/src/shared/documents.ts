@@ -1,4 +1,4 @@
-import type { DocumentReference, Query as FirestoreQuery } from 'firebase-admin/firestore';
+import type { DocumentReference, Query as FirestoreQuery, QuerySnapshot } from 'firebase-admin/firestore';
 
 import { AppError } from '@/domain/app-error';
 import { encodeFieldValue, parseDocument, type CollectionName, type DocumentOf } from '@/domain/documents';
@@ -46,8 +46,14 @@ export function buildFirestoreQuery<Name extends CollectionName>(query: Query<Na
   return query.limit === undefined ? result : result.limit(query.limit);
 }
 
-/** Returns the parsed results of `query`, without the documents that fail validation. */
+/** Returns the parsed documents of `snapshot`, without those that fail validation. */
+export function parseQuerySnapshot<Name extends CollectionName>(
+  collection: Name,
+  snapshot: QuerySnapshot,
+): DocumentOf<Name>[] {
+  return snapshot.docs.flatMap((document) => parseDocument(collection, document.id, document.data()) ?? []);
+}
+
 export async function readQuery<Name extends CollectionName>(query: Query<Name>): Promise<DocumentOf<Name>[]> {
-  const snapshot = await buildFirestoreQuery(query).get();
-  return snapshot.docs.flatMap((document) => parseDocument(query.collection, document.id, document.data()) ?? []);
+  return parseQuerySnapshot(query.collection, await buildFirestoreQuery(query).get());
 }

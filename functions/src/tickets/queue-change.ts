@@ -11,7 +11,7 @@ import {
 } from '@/domain/documents';
 import type { Query, UnitScope } from '@/domain/query';
 
-import { buildFirestoreQuery, getDocumentRef, requireOrgDocument } from '../shared/documents';
+import { buildFirestoreQuery, getDocumentRef, parseQuerySnapshot, requireOrgDocument } from '../shared/documents';
 import { getDatabase } from '../shared/firebase';
 
 export type DocumentKey = [collection: CollectionName, id: string];
@@ -76,11 +76,11 @@ export class QueueChange {
   }
 
   async readQuery<Name extends CollectionName>(query: Query<Name>): Promise<DocumentOf<Name>[]> {
-    const { docs } = await buildFirestoreQuery(query).get();
-    for (const snapshot of docs) {
+    const querySnapshot = await buildFirestoreQuery(query).get();
+    for (const snapshot of querySnapshot.docs) {
       if (!this.snapshotsByPath.has(snapshot.ref.path)) this.snapshotsByPath.set(snapshot.ref.path, snapshot);
     }
-    return docs.flatMap((snapshot) => parseDocument(query.collection, snapshot.id, snapshot.data()) ?? []);
+    return parseQuerySnapshot(query.collection, querySnapshot);
   }
 
   createTicket(ticket: Ticket): void {

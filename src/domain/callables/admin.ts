@@ -91,10 +91,13 @@ export const adminContracts = {
     input: unitSettingsFieldsSchema.partial().extend({ unit_id: idSchema }),
     output: emptyOutputSchema,
   },
-  /** When `needs_password` is true, the caller sends the password-reset email that serves as the invitation. */
+  /**
+   * When `needs_password` is true, the caller sends the password-reset email that serves as the invitation. A retry
+   * with the same `request_id` and `email` succeeds, and updates `name` and `role`.
+   */
   inviteStaffUser: {
     access: 'admin',
-    input: invitationSchema,
+    input: invitationSchema.extend({ request_id: z.uuid() }),
     output: z.object({ user_id: z.string(), needs_password: z.boolean() }),
   },
   updateStaffRole: {

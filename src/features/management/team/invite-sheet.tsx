@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { FormSheet } from '@/components/form-sheet';
 import { FormTextField } from '@/components/form-text-field';
@@ -15,9 +16,11 @@ const formSchema = invitationSchema.extend({ name: invitationSchema.shape.name.u
 
 export function InviteSheet({ onClose }: { onClose: () => void }) {
   const { t, language } = useLocale();
-  const { auth } = useServices();
+  const { auth, device } = useServices();
   const showToast = useToast();
   const { form, values, hasEdits, setField } = useEditorForm(formSchema, { email: '', name: '', role: 'operator' });
+  // One id for the lifetime of the sheet, so that the server recognizes a retry after a lost response.
+  const [requestId] = useState(() => device.createUuid());
   const invitation = useCallableMutation('inviteStaffUser');
 
   // The person is on the team even if the email fails, so the sheet closes either way.
@@ -31,13 +34,16 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
   });
 
   const sendInvitation = form.handleSubmit((fields) =>
-    invitation.mutate(fields, {
-      onSuccess({ needs_password }) {
-        if (needs_password) return passwordEmail.mutate(fields.email);
-        onClose();
-        showToast({ tone: 'success', message: t('management.team.addedExisting', { email: fields.email }) });
+    invitation.mutate(
+      { ...fields, request_id: requestId },
+      {
+        onSuccess({ needs_password }) {
+          if (needs_password) return passwordEmail.mutate(fields.email);
+          onClose();
+          showToast({ tone: 'success', message: t('management.team.addedExisting', { email: fields.email }) });
+        },
       },
-    }),
+    ),
   );
 
   return (

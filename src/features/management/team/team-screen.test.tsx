@@ -52,6 +52,20 @@ describe('an invitation', () => {
     expect(await screen.findByText(/was added, but the email wasn’t sent/)).toBeOnTheScreen();
   });
 
+  test('repeats its request_id in a retry after a lost response', async () => {
+    const inviteStaffUser = jest.fn(createAccount).mockRejectedValueOnce(new AppError('network', 'Timeout'));
+    const services = await renderTeam({ inviteStaffUser });
+    await submitInvitation();
+    await screen.findByText(/No connection – retry/);
+
+    await pressControl('button', 'Send invitation');
+
+    await screen.findByText('Password email sent to lee@clinic.org');
+    const [firstInput, retryInput] = getCallInputs(services, 'inviteStaffUser');
+    expect(firstInput.request_id).toEqual(expect.any(String));
+    expect(retryInput).toEqual(firstInput);
+  });
+
   test('shows a refusal in the sheet', async () => {
     await renderTeam({ inviteStaffUser: () => Promise.reject(new AppError('already_staff', 'Exists')) });
 
