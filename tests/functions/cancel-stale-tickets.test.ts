@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, getStartOfDayMs } from '@/domain/unit-time';
 
-import { getMiddayTimezone } from '../support/midday-timezone';
 import { runQueueAction, seedTickets } from '../support/queue-actions';
 import { readQueue } from '../support/queue-assertions';
 import { createTestOrganisation } from '../support/test-organisation';
@@ -10,7 +9,7 @@ import { createTestOrganisation } from '../support/test-organisation';
 let organisation;
 
 beforeEach(async () => {
-  organisation = await createTestOrganisation({ unit: { timezone: getMiddayTimezone() } });
+  organisation = await createTestOrganisation();
 });
 
 test("cancels only the tickets waiting since before the unit's midnight", async () => {

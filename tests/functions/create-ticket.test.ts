@@ -2,15 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { getLocalDate } from '@/domain/unit-time';
 
-import { getMiddayTimezone } from '../support/midday-timezone';
+import { createTicket } from '../../functions/src/tickets';
 import { addTicket, seedTicket, seedTickets } from '../support/queue-actions';
 import { expectRefusal, readQueue, readWaitingCodes } from '../support/queue-assertions';
 import { createTestOrganisation, readStoredDocument, updateStoredDocument } from '../support/test-organisation';
+import { callInProcess } from './call-in-process';
 
 let organisation;
 
 beforeEach(async () => {
-  organisation = await createTestOrganisation({ unit: { timezone: getMiddayTimezone() } });
+  organisation = await createTestOrganisation();
 });
 
 function setCodeCounter(counter, localDate) {
@@ -79,10 +80,11 @@ test('places a priority ticket behind a 40-minute wait and ahead of a 10-minute 
 
 test('20 concurrent requests, one of them sent twice, create 20 distinct codes', async () => {
   const requestIds = Array.from({ length: 20 }, () => randomUUID());
+  // The emulator would start a worker process for each concurrent request.
+  const sendRequest = (requestId) =>
+    callInProcess(createTicket, organisation.operator, { request_id: requestId, unit_id: organisation.unit.id });
 
-  const results = await Promise.all(
-    [requestIds[0], ...requestIds].map((requestId) => addTicket(organisation, { request_id: requestId })),
-  );
+  const results = await Promise.all([requestIds[0], ...requestIds].map(sendRequest));
 
   const { tickets, state } = await readQueue(organisation);
   expect(results[0]).toEqual(results[1]);
@@ -91,9 +93,9 @@ test('20 concurrent requests, one of them sent twice, create 20 distinct codes',
 });
 
 test('two concurrent requests for one typed code create one ticket', async () => {
-  const outcomes = await Promise.allSettled([1, 2].map(() => addTicket(organisation, { code: 'B7' })));
+  const results = await Promise.allSettled([1, 2].map(() => addTicket(organisation, { code: 'B7' })));
 
-  expect(outcomes.map((outcome) => outcome.reason?.reason ?? 'created').sort()).toEqual(['created', 'duplicate_code']);
+  expect(results.map((result) => result.reason?.reason ?? 'created').sort()).toEqual(['created', 'duplicate_code']);
 });
 
 test('a retry with a typed code returns the first result', async () => {

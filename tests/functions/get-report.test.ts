@@ -1,7 +1,6 @@
 import { getStartOfOffsetDayMs, MINUTE_MS } from '@/domain/unit-time';
 
 import { createTestOrganisation, emulatorAdmin } from '../support/test-organisation';
-import { getMiddayTimezone } from '../support/midday-timezone';
 
 let organisation;
 
@@ -27,8 +26,8 @@ function requestReport(user, dayCount) {
 }
 
 beforeAll(async () => {
-  const timezone = getMiddayTimezone();
-  organisation = await createTestOrganisation({ unit: { timezone } });
+  organisation = await createTestOrganisation();
+  const { timezone } = organisation.unit;
   const midnightsMs = [0, -6, -29].map((dayOffset) => getStartOfOffsetDayMs(Date.now(), timezone, dayOffset));
   await emulatorAdmin.writeDocuments('tickets', [
     ...midnightsMs.flatMap((midnightMs) => [buildServedTicket(midnightMs), buildServedTicket(midnightMs - 1)]),

@@ -27,7 +27,7 @@ test('installs the voice with its licence and a sample', () => {
 
   runVoiceImport(voicesDirectory, [sourceDirectory]);
 
-  expect(fs.readdirSync(path.join(voicesDirectory, TEST_VOICE_ID))).toEqual([
+  expect(fs.readdirSync(path.join(voicesDirectory, TEST_VOICE_ID)).sort()).toEqual([
     'LICENSE',
     'model.onnx',
     'sample.wav',

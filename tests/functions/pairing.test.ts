@@ -71,14 +71,17 @@ describe('deviceCodeStart', () => {
 
   test('refuses an address that has reached the limit', async () => {
     await startPairing();
-    const counters = await emulatorAdmin.firestore.collection('rateLimits').listDocuments();
-    const counter = counters.find(({ id }) => id.startsWith(DEVICE_CODE_START_LIMIT.name));
-    await counter.update({ count: DEVICE_CODE_START_LIMIT.maxCount });
+    const allCounters = await emulatorAdmin.firestore.collection('rateLimits').listDocuments();
+    const counters = allCounters.filter(({ id }) => id.startsWith(DEVICE_CODE_START_LIMIT.name));
+    // An earlier test may have started the window, which could then end before the next request.
+    const { maxCount, windowMs } = DEVICE_CODE_START_LIMIT;
+    const fields = { count: maxCount, expires_at: new Date(Date.now() + windowMs) };
+    await Promise.all(counters.map((counter) => counter.set(fields)));
 
     try {
       await expect(startPairing()).rejects.toMatchObject({ reason: 'rate_limited' });
     } finally {
-      await counter.delete();
+      await Promise.all(counters.map((counter) => counter.delete()));
     }
   });
 });
@@ -126,9 +129,9 @@ describe('approveDeviceCode', () => {
     expect(await listApprovedDisplays()).toEqual([]);
   });
 
-  test('leaves the display a minute to collect a late approval', async () => {
+  test('extends the expiry to one minute after a late approval', async () => {
     const { code } = await startPairing();
-    await setTimeToExpiry(code, 30_000);
+    await setTimeToExpiry(code, 59_000);
     const approvedAtMs = Date.now();
 
     await approveCode(code);

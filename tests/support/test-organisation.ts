@@ -5,6 +5,7 @@ import { createFunctionsService } from '@/services/firebase/functions-service';
 
 import { getFunctionsBaseUrl } from '../../dev/emulators/addresses';
 import { connectEmulatorAdmin } from '../../dev/seed/emulator-admin';
+import { getMiddayTimezone } from './midday-timezone';
 import { testOrigins, testPorts } from './test-ports';
 
 export const TEST_PASSWORD = 'secret12';
@@ -55,11 +56,14 @@ export async function createEmptyTestOrganisation() {
   return { id, admin, operator, display };
 }
 
-/** Creates an organisation with one user for each role and one unit with "Room 01" and "Room 02". */
+/**
+ * Creates an organisation with one user for each role and one unit with "Room 01" and "Room 02". It is midday in the
+ * unit's default time zone, so that no test crosses its midnight.
+ */
 export async function createTestOrganisation({ unit: unitFields = {}, unitSettings = {} } = {}) {
   const organisation = await createEmptyTestOrganisation();
   const unit = await emulatorAdmin.createUnit(
-    { org_id: organisation.id, name: 'Test Clinic', city: 'Lisbon', timezone: 'Europe/Lisbon', ...unitFields },
+    { org_id: organisation.id, name: 'Test Clinic', city: 'Lisbon', timezone: getMiddayTimezone(), ...unitFields },
     unitSettings,
   );
   const unitKeys = { org_id: organisation.id, unit_id: unit.id };

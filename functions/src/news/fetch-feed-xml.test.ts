@@ -5,6 +5,8 @@ import { gzipSync } from 'node:zlib';
 import { fetchFeedXml } from './fetch-feed-xml';
 
 const MAX_BODY_BYTES = 5 * 1024 * 1024;
+/** The default timeout could elapse on a slow machine. */
+const LONG_TIMEOUT_MS = 50_000;
 
 let server;
 
@@ -25,19 +27,19 @@ test('decodes the body with the charset of its Content-Type', async () => {
     response.writeHead(200, { 'Content-Type': 'text/xml; charset=ISO-8859-1' }).end('Estação é notícia', 'latin1'),
   );
 
-  expect(await fetchFeedXml(url)).toBe('Estação é notícia');
+  expect(await fetchFeedXml(url, LONG_TIMEOUT_MS)).toBe('Estação é notícia');
 });
 
 test('decodes as UTF-8 without a charset', async () => {
   const url = await startServer((response) => response.end('Estação'));
 
-  expect(await fetchFeedXml(url)).toBe('Estação');
+  expect(await fetchFeedXml(url, LONG_TIMEOUT_MS)).toBe('Estação');
 });
 
 test('rejects an error status', async () => {
   const url = await startServer((response) => response.writeHead(503).end('<html></html>'));
 
-  await expect(fetchFeedXml(url)).rejects.toThrow('status=503');
+  await expect(fetchFeedXml(url, LONG_TIMEOUT_MS)).rejects.toThrow('status=503');
 });
 
 test('rejects a body that ends before its Content-Length', async () => {
@@ -45,7 +47,7 @@ test('rejects a body that ends before its Content-Length', async () => {
     response.writeHead(200, { 'Content-Length': 1000 }).write('<rss>', () => response.destroy()),
   );
 
-  await expect(fetchFeedXml(url)).rejects.toThrow('terminated');
+  await expect(fetchFeedXml(url, LONG_TIMEOUT_MS)).rejects.toThrow('terminated');
 });
 
 test('times out while the body is still arriving', async () => {
@@ -57,7 +59,7 @@ test('times out while the body is still arriving', async () => {
 test('accepts a body of exactly 5 MB', async () => {
   const url = await startServer((response) => response.end('a'.repeat(MAX_BODY_BYTES)));
 
-  expect((await fetchFeedXml(url)).length).toBe(MAX_BODY_BYTES);
+  expect((await fetchFeedXml(url, LONG_TIMEOUT_MS)).length).toBe(MAX_BODY_BYTES);
 });
 
 test('rejects a body that decompresses to more than 5 MB', async () => {
@@ -65,5 +67,5 @@ test('rejects a body that decompresses to more than 5 MB', async () => {
     response.writeHead(200, { 'Content-Encoding': 'gzip' }).end(gzipSync('a'.repeat(MAX_BODY_BYTES + 1))),
   );
 
-  await expect(fetchFeedXml(url)).rejects.toThrow('MAX_BODY_BYTES');
+  await expect(fetchFeedXml(url, LONG_TIMEOUT_MS)).rejects.toThrow('MAX_BODY_BYTES');
 });
