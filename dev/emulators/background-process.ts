@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 
-export interface BackgroundProcessOptions {
+interface BackgroundProcessOptions {
   command: string;
   args: string[];
   cwd: string;
@@ -27,18 +27,18 @@ export function startBackgroundProcess(options: BackgroundProcessOptions): Promi
   const { command, args, cwd, env, logPath, readyText } = options;
   // A separate process group receives exactly one SIGINT. The Firebase CLI skips its cleanup on a second one.
   const child = spawn(command, args, { cwd, env: { ...process.env, ...env }, detached: true, stdio: 'pipe' });
-  const exit = once(child, 'exit');
+  const exitEvent = once(child, 'exit');
   stopFunctions.push(async () => {
     if (!child.killed) child.kill('SIGINT');
-    await exit;
+    await exitEvent;
   });
 
   fs.mkdirSync(path.dirname(logPath), { recursive: true });
   const log = fs.createWriteStream(logPath);
   return new Promise((resolve, reject) => {
-    const rejectWith = (problem: string) => reject(new Error(`${command} ${problem}. See ${logPath}`));
-    setTimeout(() => rejectWith(`was not ready after ${START_TIMEOUT_MS} ms`), START_TIMEOUT_MS).unref();
-    exit.then(([exitCode]) => rejectWith(`exited with code ${exitCode}`), reject);
+    const rejectStart = (failureText: string) => reject(new Error(`${command} ${failureText}. See ${logPath}`));
+    setTimeout(() => rejectStart(`was not ready after ${START_TIMEOUT_MS} ms`), START_TIMEOUT_MS).unref();
+    exitEvent.then(([exitCode]) => rejectStart(`exited with code ${exitCode}`), reject);
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk: Buffer) => {
         log.write(chunk);

@@ -20,8 +20,9 @@ export function isPortBusy(port: number): Promise<boolean> {
 /** Throws a one-line error for the first missing program or busy port. */
 export async function checkPrerequisites(ports: Ports): Promise<void> {
   for (const [program, description] of Object.entries(REQUIRED_PROGRAMS)) {
-    if (!which.sync(program, { nothrow: true }))
+    if (!which.sync(program, { nothrow: true })) {
       throw new Error(`"${program}" is not on PATH. Install ${description}.`);
+    }
   }
   for (const [name, port] of Object.entries(ports)) {
     if (await isPortBusy(port)) {

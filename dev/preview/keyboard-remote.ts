@@ -20,8 +20,9 @@ export function createKeyboardRemote(): RemoteControlService {
   }
 
   function moveFocus(keyCode: number): void {
-    const focused = document.activeElement;
-    if (focused instanceof HTMLElement && focused !== document.body) getNextFocus(focused, keyCode)?.focus();
+    const focusedElement = document.activeElement;
+    if (!(focusedElement instanceof HTMLElement) || focusedElement === document.body) return;
+    getNextFocus(focusedElement, keyCode)?.focus();
   }
 
   function handleKeyDown(event: KeyboardEvent): void {

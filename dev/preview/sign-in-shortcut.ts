@@ -3,8 +3,8 @@ import type { Services } from '@/services/services';
 
 import { CLINIC_ORG_ID, MAIN_UNIT_NAME, SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../seed/sample-logins';
 
-/** Returns the shortcut's parameters and removes them from the address, so that a reload does not apply them again. */
-function takeShortcutParams() {
+/** Returns the shortcut's parameters and removes them from the URL, so that a reload does not apply them again. */
+function consumeShortcutParams() {
   const url = new URL(window.location.href);
   const [login, email, password, unitId] = ['login', 'email', 'password', 'unit'].map((name) => {
     const value = url.searchParams.get(name);
@@ -20,14 +20,14 @@ async function findMainUnitId({ database }: Services): Promise<string | undefine
   return units.find((unit) => unit.name === MAIN_UNIT_NAME)?.id;
 }
 
-/** Signs in from the address: `?login=operator` for a sample login, or `?email=…&password=…&unit=…` for any other. */
+/** Signs in from the URL: `?login=operator` for a sample login, or `?email=…&password=…&unit=…` for any other. */
 export async function applySignInShortcut(services: Services): Promise<void> {
-  const { login, ...params } = takeShortcutParams();
+  const { login, ...params } = consumeShortcutParams();
   const sampleLogin = Object.entries(SAMPLE_LOGINS).find(([name]) => name === login)?.[1];
   const email = sampleLogin?.email ?? params.email;
   if (!email) return;
 
-  // The emulators forget their users at each start, so a saved session is stale.
+  // The emulators have new users at each start, so a saved session is stale.
   services.storage.removeItem('session');
   await services.auth.signInWithPassword(email, params.password ?? SAMPLE_PASSWORD);
 

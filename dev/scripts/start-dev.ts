@@ -28,7 +28,7 @@ const WARMED_FUNCTIONS = [
 
 const ports = getPorts(Number(process.env.BECKON_PORT ?? DEFAULT_DEV_PORT));
 
-async function startBackEnd(isLan: boolean): Promise<void> {
+async function startBackend(isLan: boolean): Promise<void> {
   await startEmulators(isLan ? '0.0.0.0' : LOOPBACK_HOST, ports);
   await startSampleFeed(ports.sampleFeed);
   await Promise.all([seedSampleClinic(connectEmulatorAdmin(ports)), warmFunctions(ports, WARMED_FUNCTIONS)]);
@@ -75,7 +75,7 @@ runScript(async () => {
   const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
   await checkPrerequisites(ports);
   console.log('Starting the Firebase emulators and the app. The first start takes a minute or two.');
-  await Promise.all([startBackEnd(isLan), startApp(isLan)]);
+  await Promise.all([startBackend(isLan), startApp(isLan)]);
   printAddresses(isLan);
   return new Promise(() => {});
 });

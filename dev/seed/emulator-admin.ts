@@ -17,7 +17,9 @@ import {
 
 import { LOOPBACK_HOST, PROJECT_ID, type Ports } from '../emulators/addresses';
 
-export interface StaffUserSeed {
+const BATCH_SIZE = 500;
+
+interface StaffUserSeed {
   org_id: string;
   email: string;
   password: string;
@@ -42,7 +44,6 @@ export function connectEmulatorAdmin(ports: Ports) {
     partialDocuments: Partial<DocumentOf<Name>>[],
   ): Promise<DocumentOf<Name>[]> {
     const documents = partialDocuments.map((fields) => buildDocument(collection, { id: randomUUID(), ...fields }));
-    const BATCH_SIZE = 500;
     for (let startIndex = 0; startIndex < documents.length; startIndex += BATCH_SIZE) {
       const batch = firestore.batch();
       for (const document of documents.slice(startIndex, startIndex + BATCH_SIZE)) {

@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import type { ServicePoint, StaffUser, Unit } from '@/domain/documents';
-import { getNextAutomaticCode } from '@/domain/ticket-code';
+import { formatAutomaticCode } from '@/domain/ticket-code';
 import { getLocalDate, getStartOfDayMs, MINUTE_MS } from '@/domain/unit-time';
 
 import type { EmulatorAdmin } from './emulator-admin';
@@ -72,11 +70,9 @@ async function seedTickets(
   const closedTodayCount = tickets.filter((ticket) => ticket.created_at >= startOfDayMs).length;
   const waitingTickets = WAITING_NAMES.slice(0, seed.waitingCount).map((name, index) => {
     const createdAtMs = Math.max(startOfDayMs + index, nowMs - (seed.waitingCount - index) * ARRIVAL_INTERVAL_MS);
-    const state = { code_counter: closedTodayCount + index, code_counter_date: localDate };
-    const { code } = getNextAutomaticCode({ prefix: 'A', state, localDate, openCodes: new Set() });
     return {
       ...unitKeys,
-      code,
+      code: formatAutomaticCode('A', closedTodayCount + index + 1),
       customer_name: name,
       status: 'waiting' as const,
       position: createdAtMs,
@@ -100,9 +96,8 @@ async function seedTickets(
 }
 
 async function seedUnit(admin: EmulatorAdmin, seed: UnitSeed, operator: StaffUser) {
-  // A new id at each start, so that no display applies a cursor that it saved during an earlier one.
+  // The id is random, so that no display applies a cursor that it saved during an earlier run.
   const unit = await admin.createUnit({
-    id: randomUUID(),
     org_id: CLINIC_ORG_ID,
     name: seed.name,
     city: seed.city,

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import moment from 'moment-timezone';
 
 import { buildDocument, type CallEvent, type ServicePoint, type Ticket, type Unit } from '@/domain/documents';
+import { formatAutomaticCode } from '@/domain/ticket-code';
 import { getLocalDate, getStartOfOffsetDayMs, HOUR_MS, MINUTE_MS } from '@/domain/unit-time';
 
 interface TicketHistoryOptions {
@@ -50,28 +51,28 @@ function pickItem<Item>(items: Item[], random: Random): Item {
 
 /** Simulates a whole day, in which the service point that is free first takes the next arrival. */
 function simulateDay(dayStartMs: number, options: TicketHistoryOptions, random: Random): Visit[] {
-  const opening = moment.tz(dayStartMs, options.unit.timezone).hour(OPENING_HOUR);
-  const ticketCount = Math.round(options.ticketsPerDay * (WEEKDAY_FACTORS[opening.day()] ?? 1));
+  const openingTime = moment.tz(dayStartMs, options.unit.timezone).hour(OPENING_HOUR);
+  const ticketCount = Math.round(options.ticketsPerDay * (WEEKDAY_FACTORS[openingTime.day()] ?? 1));
   const arrivalTimesMs = Array.from(
     { length: ticketCount },
-    () => opening.valueOf() + (pickItem(ARRIVAL_HOUR_OFFSETS, random) + random()) * HOUR_MS,
+    () => openingTime.valueOf() + (pickItem(ARRIVAL_HOUR_OFFSETS, random) + random()) * HOUR_MS,
   ).sort((first, second) => first - second);
   const servers = options.servicePoints.map((servicePoint) => ({ servicePoint, freeAtMs: 0 }));
   // A busy day has shorter services, so that the queue is empty by the evening.
   const timeUnitMs = Math.min(MINUTE_MS, (40 * MINUTE_MS * servers.length) / ticketCount);
 
   return arrivalTimesMs.map((arrivalMs): Visit => {
-    const outcome = random();
+    const outcomeDraw = random();
     const earliestCallMs = arrivalMs + (2 + 12 * random()) * MINUTE_MS;
     const [server] = servers.sort((first, second) => first.freeAtMs - second.freeAtMs);
-    if (outcome < 0.03 || !server) {
+    if (outcomeDraw < 0.03 || !server) {
       const closeMs = earliestCallMs;
       return { status: 'cancelled', servicePoint: null, arrivalMs, callTimesMs: [], startMs: null, closeMs };
     }
 
     const { servicePoint } = server;
-    const isNoShow = outcome < 0.08;
-    const recallCount = isNoShow ? 2 : Number(outcome < 0.2);
+    const isNoShow = outcomeDraw < 0.08;
+    const recallCount = isNoShow ? 2 : Number(outcomeDraw < 0.2);
     const firstCallMs = Math.max(earliestCallMs, server.freeAtMs + timeUnitMs);
     const callTimesMs = Array.from({ length: recallCount + 1 }, (_unused, index) => firstCallMs + index * timeUnitMs);
     const answerMs = firstCallMs + callTimesMs.length * timeUnitMs;
@@ -118,7 +119,7 @@ function buildDayDocuments(dayIndex: number, options: TicketHistoryOptions) {
 
   return visits.map((fractionalVisit, index) => {
     const { servicePoint, ...visit } = mapVisitTimes(fractionalVisit, Math.round);
-    const code = `A${String(index + 1).padStart(2, '0')}`;
+    const code = formatAutomaticCode('A', index + 1);
     const ticket = buildDocument('tickets', {
       ...unitKeys,
       id: `${unit.id}-${date}-${code}`,

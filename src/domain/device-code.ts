@@ -1,20 +1,17 @@
 import { z } from 'zod';
 
+import { removeSeparators } from './text';
+
 /** Consonants only, as RFC 8628 suggests: a code spells no word and has no character that looks like a digit. */
 export const DEVICE_CODE_ALPHABET = 'BCDFGHJKLMNPQRSTVWXZ';
 export const DEVICE_CODE_LENGTH = 8;
 
 const DEVICE_CODE_PATTERN = new RegExp(`^[${DEVICE_CODE_ALPHABET}]{${DEVICE_CODE_LENGTH}}$`);
 
-/** Removes whitespace, dashes and the invisible direction marks that a pasted code can hold. */
-function normalizeDeviceCode(text: string): string {
-  return text.replace(/[\s\p{Pd}\p{Cf}]/gu, '').toUpperCase();
-}
-
 /** Parses a typed code, such as `wdjb mjht`, to its stored form, `WDJBMJHT`. */
 export const deviceCodeSchema = z
   .string()
-  .overwrite(normalizeDeviceCode)
+  .overwrite((text) => removeSeparators(text).toUpperCase())
   .refine((code) => DEVICE_CODE_PATTERN.test(code), { params: { messageKey: 'pairing.invalidCode' } });
 
 /** Formats as `WDJB-MJHT`. */

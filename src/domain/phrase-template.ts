@@ -39,7 +39,7 @@ export function renderTemplate(template: string, values: Record<Placeholder, str
   return template.replace(KNOWN_PLACEHOLDER_PATTERN, (placeholder) => values[placeholder as Placeholder]);
 }
 
-/** Removes {name}, and the brackets and separators that it leaves behind. */
+/** Removes {name}, and the brackets and separators that would remain around it. */
 export function removeNamePlaceholder(template: string): string {
   return template
     .replace(/\s*(\(\{name\}\)|\{name\})/g, '')

@@ -18,7 +18,7 @@ test.each(['ABCDEFGH9', 'A#1', 'A.1', '🎫'])('rejects the typed code %j', (tex
   expect(ticketCodeSchema.safeParse(text).success).toBe(false);
 });
 
-function getCode(counter, { counterDate = '2027-01-10', openCodes = [] } = {}) {
+function getNextCode(counter, { counterDate = '2027-01-10', openCodes = [] } = {}) {
   const state = { code_counter: counter, code_counter_date: counterDate };
   return getNextAutomaticCode({ prefix: 'A', state, localDate: '2027-01-10', openCodes: new Set(openCodes) }).code;
 }
@@ -28,13 +28,13 @@ test.each([
   [98, 'A99'],
   [99, 'A100'],
 ])('follows counter %i with %s', (counter, expectedCode) => {
-  expect(getCode(counter)).toBe(expectedCode);
+  expect(getNextCode(counter)).toBe(expectedCode);
 });
 
 test('restarts the counter on another date', () => {
-  expect(getCode(57, { counterDate: '2027-01-09' })).toBe('A01');
+  expect(getNextCode(57, { counterDate: '2027-01-09' })).toBe('A01');
 });
 
 test('skips open codes', () => {
-  expect(getCode(4, { openCodes: ['A05', 'A06', 'A08'] })).toBe('A07');
+  expect(getNextCode(4, { openCodes: ['A05', 'A06', 'A08'] })).toBe('A07');
 });

@@ -51,7 +51,7 @@ describe('inviteStaffUser', () => {
     expect((await emulatorAdmin.auth.getUserByEmail(email)).uid).toBe(user_id);
   });
 
-  test('gives nothing to whoever registered the address without verifying it', async () => {
+  test('replaces an unverified account, whose password then fails', async () => {
     const { admin } = await createEmptyTestOrganisation();
     const { uid, email, password } = await createTestAccount({ emailVerified: false });
 
@@ -229,7 +229,7 @@ describe('removeDisplay', () => {
       return { operator, sendHeartbeat, deviceId: input.device_id };
     }
 
-    test('answers its next heartbeat with is_removed and does not list it again', async () => {
+    test('returns is_removed to its next heartbeat and does not store it', async () => {
       const { sendHeartbeat, deviceId } = await removePasswordDisplay();
 
       expect(await sendHeartbeat()).toEqual({ is_removed: true });

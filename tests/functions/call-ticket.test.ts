@@ -107,16 +107,16 @@ describe('callTicket', () => {
     expect((await readQueue(organisation)).events).toMatchObject([{ service_point_label: 'Room 01' }]);
   });
 
-  test('two rooms that pick one ticket make one call, and the second is told which room won', async () => {
+  test('concurrent calls of one ticket create one event, and the refusal names the room that called', async () => {
     const ticket = await seedTicket(organisation);
 
-    const outcomes = await Promise.allSettled(
+    const results = await Promise.allSettled(
       [organisation.room1, organisation.room2].map((room) => callTicket(organisation, ticket.id, room)),
     );
 
     const { events } = await readQueue(organisation);
     expect(events).toHaveLength(1);
-    expect(outcomes.flatMap((outcome) => outcome.reason ?? [])).toMatchObject([
+    expect(results.flatMap((result) => result.reason ?? [])).toMatchObject([
       { reason: 'ticket_already_called', params: { code: 'S1', room: events[0].service_point_label } },
     ]);
   });

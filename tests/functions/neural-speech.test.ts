@@ -57,7 +57,7 @@ describe('neuralSpeech', () => {
     expect(await requestSpeech({ voice_id: '' })).toEqual(await requestSpeech());
   });
 
-  test('answers TVs that share an account and request at once', async () => {
+  test('serves concurrent requests of one account', async () => {
     const results = await Promise.allSettled([requestSpeech(), requestSpeech(), requestSpeech()]);
 
     expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'fulfilled']);
@@ -87,7 +87,7 @@ describe('neuralSpeech', () => {
     });
   });
 
-  test('refuses a caller whose rate limit is used up', async () => {
+  test('refuses a caller whose rate limit is reached', async () => {
     const batch = emulatorAdmin.firestore.batch();
     for (let shardIndex = 0; shardIndex < 16; shardIndex += 1) {
       const subjectHash = createHash('sha256').update(`${organisation.operator.id}/${shardIndex}`).digest('hex');

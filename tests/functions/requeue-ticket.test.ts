@@ -29,7 +29,7 @@ test('forwards with the same code and details, and finishes the first service', 
   });
 });
 
-test.each(['no_show', 'cancelled'])('brings a %s ticket back at the end of the queue', async (status) => {
+test.each(['no_show', 'cancelled'])('requeues a %s ticket at the end of the queue', async (status) => {
   const ticket = await seedTicket(organisation, status, { code: 'A05' });
   await seedTicket(organisation);
 
@@ -46,7 +46,7 @@ test('a retry returns the first result', async () => {
   expect(await requeueTicket(ticket, fields)).toEqual(firstResult);
 });
 
-test('refuses a ticket that is already back in the queue', async () => {
+test('refuses a ticket that is already requeued', async () => {
   const ticket = await seedTicket(organisation, 'no_show');
   await requeueTicket(ticket);
 

@@ -5,26 +5,27 @@ import { ORG_ID, setUpRulesEnvironment } from './rules-environment';
 
 const { getFirestore, listAllowedCallers } = setUpRulesEnvironment({});
 
-const SIGNED_IN = ['no_staff_user', 'other_org_admin', 'display', 'operator', 'admin'];
+const SIGNED_IN_CALLERS = ['no_staff_user', 'other_org_admin', 'display', 'operator', 'admin'];
 const preferences = { org_id: ORG_ID, unit_id: 'unit', service_point_id: null };
 
 test.each(['staffUsers', 'staffPreferences'])('each signed-in user reads their own %s document', async (name) => {
-  expect(await listAllowedCallers((firestore, uid) => getDoc(doc(firestore, name, uid)))).toEqual(SIGNED_IN);
+  expect(await listAllowedCallers((firestore, uid) => getDoc(doc(firestore, name, uid)))).toEqual(SIGNED_IN_CALLERS);
 });
 
 test('nobody writes their own role', async () => {
-  const promoteSelf = (firestore, uid) => setDoc(doc(firestore, 'staffUsers', uid), { org_id: ORG_ID, role: 'admin' });
-  expect(await listAllowedCallers(promoteSelf)).toEqual([]);
+  const writeOwnAdminRole = (firestore, uid) =>
+    setDoc(doc(firestore, 'staffUsers', uid), { org_id: ORG_ID, role: 'admin' });
+  expect(await listAllowedCallers(writeOwnAdminRole)).toEqual([]);
 });
 
 test('operators and admins write their own preferences', async () => {
-  const saveOwn = (firestore, uid) => setDoc(doc(firestore, 'staffPreferences', uid), preferences);
-  expect(await listAllowedCallers(saveOwn)).toEqual(['operator', 'admin']);
+  const saveOwnPreferences = (firestore, uid) => setDoc(doc(firestore, 'staffPreferences', uid), preferences);
+  expect(await listAllowedCallers(saveOwnPreferences)).toEqual(['operator', 'admin']);
 });
 
 test("only the operator writes the operator's preferences", async () => {
-  const saveForOperator = (firestore) => setDoc(doc(firestore, 'staffPreferences/operator'), preferences);
-  expect(await listAllowedCallers(saveForOperator)).toEqual(['operator']);
+  const saveOperatorPreferences = (firestore) => setDoc(doc(firestore, 'staffPreferences/operator'), preferences);
+  expect(await listAllowedCallers(saveOperatorPreferences)).toEqual(['operator']);
 });
 
 test.each([

@@ -13,7 +13,7 @@ const PAGE_SIZE = 300;
 /** Firestore's limit on the values of an `in` filter. */
 const MAX_IN_FILTER_SIZE = 30;
 
-/** Erases the names of the tickets and their calls in one batch, so an interrupted run leaves no call behind. */
+/** Erases the names of the tickets and their calls in one batch, so an interrupted run leaves no name in a call. */
 async function eraseTicketNames(orgId: string, ticketIds: string[]): Promise<void> {
   const callEvents = await buildFirestoreQuery({
     collection: 'callEvents',

@@ -20,7 +20,7 @@ export async function readEditableStaffUser(userId: string, orgId: string): Prom
   return staffUser;
 }
 
-/** A person keeps the account, but its sessions end, so that a later invitation does not revive a lost device. */
+/** A person keeps the account, but its sessions end, so that a later invitation does not restore a lost device's access. */
 function endAccountSessions(staffUser: StaffUser): Promise<void> {
   const auth = getAdminAuth();
   return isPairedDisplay(staffUser) ? auth.deleteUser(staffUser.id) : auth.revokeRefreshTokens(staffUser.id);

@@ -1,4 +1,4 @@
-import { warn } from 'firebase-functions/logger';
+import { warn as logWarning } from 'firebase-functions/logger';
 
 import { AppError } from '@/domain/app-error';
 import type { CallableOutput } from '@/domain/callables';
@@ -22,7 +22,7 @@ export function createFeedCache(loadItems: (feed: Feed) => Promise<NewsItem[]>):
     try {
       return { items: await loadItems(feed), fetched_at: Date.now() };
     } catch (error) {
-      warn(`Loading feed id=${feed.id} failed`, error);
+      logWarning(`Loading feed id=${feed.id} failed`, error);
       const previous = await previousResult;
       if (previous && Date.now() - previous.fetched_at < MAX_NEWS_CACHE_AGE_MS) return previous;
       entriesByFeedId.delete(feed.id);

@@ -1,7 +1,7 @@
 import { defineCallable } from '../shared/define-callable';
 import { readOrgDocument } from '../shared/documents';
-import { getFeedCatalog, selectFeed } from './feed-catalog';
 import { createFeedCache } from './feed-cache';
+import { getFeedCatalog, selectFeed } from './feed-catalog';
 import { fetchFeedXml } from './fetch-feed-xml';
 import { parseNewsFeed } from './parse-news-feed';
 

@@ -14,7 +14,7 @@ import { getDeviceCodeRef, isExpired, type Approval } from './device-codes';
 import { WRONG_CODE_LIMIT } from './pairing-limits';
 
 /** A code approved in its last seconds stays valid this long, so that the display's next poll gets the token. */
-const MIN_COLLECTION_TIME_MS = 60_000;
+const MIN_APPROVED_LIFETIME_MS = 60_000;
 
 /** Creates the display's StaffUser. A repeated request by the same approver returns the first approval. */
 async function commitApproval(
@@ -37,7 +37,7 @@ async function commitApproval(
     approved_by: approver.id,
   };
   const approval: Approval = { user_id: display.id, name, unit_id, approved_by: approver.id };
-  const expiresAtMs = Math.max(deviceCode.expires_at.toMillis(), Date.now() + MIN_COLLECTION_TIME_MS);
+  const expiresAtMs = Math.max(deviceCode.expires_at.toMillis(), Date.now() + MIN_APPROVED_LIFETIME_MS);
   transaction.create(getDocumentRef('staffUsers', display.id), encodeDocument(display));
   transaction.update(deviceCodeRef, { approval, expires_at: Timestamp.fromMillis(expiresAtMs) });
   return approval;

@@ -5,6 +5,7 @@ import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import { DEVICE_CODE_ALPHABET, DEVICE_CODE_LENGTH } from '@/domain/device-code';
 
 import { defineCallable } from '../shared/define-callable';
+import { hasErrorCode } from '../shared/error-code';
 import { consumeRateLimit } from '../shared/rate-limit';
 import { getDeviceCodeRef, hashDeviceSecret, type DeviceCodeDocument } from './device-codes';
 import { DEVICE_CODE_LIFETIME_MS, DEVICE_CODE_START_LIMIT } from './pairing-limits';
@@ -23,7 +24,7 @@ async function storeDeviceCode(deviceCode: DeviceCodeDocument): Promise<string> 
     await getDeviceCodeRef(code).create(deviceCode);
     return code;
   } catch (error) {
-    if ((error as { code?: unknown }).code === GrpcStatus.ALREADY_EXISTS) return storeDeviceCode(deviceCode);
+    if (hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)) return storeDeviceCode(deviceCode);
     throw error;
   }
 }

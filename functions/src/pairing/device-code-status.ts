@@ -5,7 +5,7 @@ import { getDeviceCodeRef, hashDeviceSecret, isExpired } from './device-codes';
 
 export const deviceCodeStatus = defineCallable('deviceCodeStatus', async (input) => {
   const deviceCode = (await getDeviceCodeRef(input.code).get()).data();
-  // A wrong secret gets the same answer as an unknown code, so this function reveals no code that is in use.
+  // A wrong secret gets the same response as an unknown code, so this function reveals no code that is in use.
   if (deviceCode?.secret_hash !== hashDeviceSecret(input.device_secret) || isExpired(deviceCode)) {
     return { status: 'expired' };
   }

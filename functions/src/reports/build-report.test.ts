@@ -8,7 +8,7 @@ const SERVICE_POINTS = [
   { id: 'unused', label: 'Room 3' },
 ];
 
-/** `called`, `started` and `closed` are minutes after `createdAt`. */
+/** `called`, `started` and `closed` are offsets in minutes from `createdAt`. */
 function buildTicket(createdAt, status, { called, started, closed, ...fields } = {}) {
   const createdAtMs = Date.parse(createdAt);
   const getTimeMs = (minutes) => (minutes === undefined ? null : createdAtMs + minutes * MINUTE_MS);
@@ -28,8 +28,8 @@ function buildTestReport(tickets, { now = '2026-06-10T20:00Z', timezone = 'Ameri
 }
 
 function getArrivalsByHour(report) {
-  const busyHours = report.hours.filter((figures) => figures.arrival_count > 0);
-  return Object.fromEntries(busyHours.map((figures) => [figures.hour, figures.arrival_count]));
+  const nonEmptyHours = report.hours.filter((figures) => figures.arrival_count > 0);
+  return Object.fromEntries(nonEmptyHours.map((figures) => [figures.hour, figures.arrival_count]));
 }
 
 describe('a day in New York', () => {

@@ -45,8 +45,12 @@ export function listReportDays(nowMs: number, timezone: string, dayCount: number
   });
 }
 
-function listDurationsMs(tickets: ReportTicket[], from: 'created_at' | 'started_at', to: 'called_at' | 'closed_at') {
-  return tickets.flatMap(({ [from]: startMs, [to]: endMs }) =>
+function listDurationsMs(
+  tickets: ReportTicket[],
+  startField: 'created_at' | 'started_at',
+  endField: 'called_at' | 'closed_at',
+) {
+  return tickets.flatMap(({ [startField]: startMs, [endField]: endMs }) =>
     startMs === null || endMs === null ? [] : endMs - startMs,
   );
 }

@@ -35,7 +35,7 @@ export async function consumeRateLimit(limit: RateLimit, subject: string, nowMs 
   });
 }
 
-/** Uncounts one attempt, for a limit that applies only to failures. */
+/** Decrements the count of `subject`, for a limit that applies only to failures. */
 export async function refundRateLimit(limit: RateLimit, subject: string): Promise<void> {
   await getCounterRef(limit, subject).update({ count: FieldValue.increment(-1) });
 }

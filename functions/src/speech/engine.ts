@@ -15,11 +15,11 @@ import { computeFileSha256, VOICE_FILES, type Voice } from './voice-store';
 type SpeechAudio = CallableOutput<'neuralSpeech'>;
 
 const THREAD_COUNT = 2;
-const PEAK_AMPLITUDE = 0.9 * 32_767;
+const OUTPUT_PEAK_AMPLITUDE = 0.9 * 32_767;
 /** Keeps a silent result from being amplified into noise. */
-const MIN_PEAK = 0.01;
+const MIN_PEAK_AMPLITUDE = 0.01;
 /** eSpeak spells such a name as "Chinese letter, Chinese letter"; the device's voice may read it. */
-const NON_LATIN_LETTER = /(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u;
+const NON_LATIN_LETTER_PATTERN = /(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u;
 
 const modelsByVoice = new Map<string, Promise<OfflineTts>>();
 const pendingAudioByRequest = new Map<string, Promise<SpeechAudio>>();
@@ -54,9 +54,14 @@ function getModel(voice: Voice): Promise<OfflineTts> {
 
 /** Returns 16-bit mono audio at a fixed peak level, so that every voice is equally loud. */
 function encodeWav(samples: Float32Array, sampleRate: number): SpeechAudio {
-  const peak = samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), MIN_PEAK);
+  const peak = samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), MIN_PEAK_AMPLITUDE);
   const waveFile = new WaveFile();
-  waveFile.fromScratch(1, sampleRate, '16', new Int16Array(samples.map((sample) => (sample / peak) * PEAK_AMPLITUDE)));
+  waveFile.fromScratch(
+    1,
+    sampleRate,
+    '16',
+    new Int16Array(samples.map((sample) => (sample / peak) * OUTPUT_PEAK_AMPLITUDE)),
+  );
   return {
     wav_base64: Buffer.from(waveFile.toBuffer()).toString('base64'),
     duration_ms: Math.ceil((samples.length / sampleRate) * 1_000),
@@ -64,7 +69,7 @@ function encodeWav(samples: Float32Array, sampleRate: number): SpeechAudio {
 }
 
 async function generateAudio(voice: Voice, text: string): Promise<SpeechAudio> {
-  const sentences = NON_LATIN_LETTER.test(text) ? [] : phonemizeText(text, voice);
+  const sentences = NON_LATIN_LETTER_PATTERN.test(text) ? [] : phonemizeText(text, voice);
   if (sentences.length === 0) throw new AppError('voice_unavailable', `voice_id=${voice.id} cannot pronounce the text`);
   const phonemeCodepoints = sentences.map((phonemes) =>
     phonemes.map((phoneme) => getPhonemeCodePoint(voice.phonemes.indexOf(phoneme))),

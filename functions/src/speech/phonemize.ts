@@ -9,7 +9,7 @@ import type { VoiceManifest } from './voice-store';
 type VoicePhonemes = Pick<VoiceManifest, 'language' | 'phonemes'>;
 
 /** Single characters joined by hyphens, such as `A-0-4-2`. */
-const SPELLED_CODE = /(?<![\p{L}\p{N}-])[\p{L}\p{N}](?:-[\p{L}\p{N}])+(?![\p{L}\p{N}-])/gu;
+const SPELLED_CODE_PATTERN = /(?<![\p{L}\p{N}-])[\p{L}\p{N}](?:-[\p{L}\p{N}])+(?![\p{L}\p{N}-])/gu;
 const TIE_BAR = '\u0361';
 /** gruut's voices for English and French have this one pause, which they double at the end of a sentence. */
 const PAUSE = '·';
@@ -22,7 +22,7 @@ function prepareText(text: string): string {
       .replace(/ (?=[,.:;!?])/g, '')
       .replace(/^[,.:;!?]+/, '')
       // eSpeak reads the hyphens as "dash" or "minus", and a last "A" with no comma after it as the article.
-      .replace(SPELLED_CODE, (code) => `${code.replaceAll('-', ', ')},`)
+      .replace(SPELLED_CODE_PATTERN, (code) => `${code.replaceAll('-', ', ')},`)
       .replace(/,([,.:;!?])/g, '$1')
       // eSpeak drops the pause of a comma that follows an initial's period.
       .replaceAll('.,', ',')

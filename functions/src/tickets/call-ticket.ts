@@ -36,8 +36,8 @@ function commitCall(
 
   return commitQueueChange(getUnitScope(input, caller), { documents, ticketQueries }, async (change) => {
     const isSameRequest = (event: CallEvent) => input.ticket_id === undefined || event.ticket_id === input.ticket_id;
-    const earlier = await readEarlierResult(change, 'callEvents', input.request_id, isSameRequest);
-    if (earlier) return { ticket_id: earlier.ticket_id, code: earlier.ticket_code };
+    const earlierEvent = await readEarlierResult(change, 'callEvents', input.request_id, isSameRequest);
+    if (earlierEvent) return { ticket_id: earlierEvent.ticket_id, code: earlierEvent.ticket_code };
 
     const ticket = await selectTicket(change);
     const servicePointId = input.service_point_id ?? ticket.service_point_id;

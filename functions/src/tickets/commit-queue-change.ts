@@ -6,6 +6,7 @@ import { AppError } from '@/domain/app-error';
 import type { StaffUser } from '@/domain/documents';
 import type { UnitScope } from '@/domain/query';
 
+import { hasErrorCode } from '../shared/error-code';
 import { QueueChange, type Prefetch } from './queue-change';
 
 /** Each conflict means that another request succeeded, so this many concurrent requests all finish. */
@@ -13,11 +14,7 @@ const MAX_ATTEMPT_COUNT = 40;
 const INITIAL_RETRY_DELAY_MS = 10;
 const MAX_RETRY_DELAY_MS = 320;
 
-const CONFLICT_CODES: unknown[] = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED];
-
-function isConflictError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && CONFLICT_CODES.includes(error.code);
-}
+const CONFLICT_CODES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED];
 
 export function getUnitScope(input: { unit_id: string }, caller: StaffUser): UnitScope {
   return { orgId: caller.org_id, unitId: input.unit_id };
@@ -29,14 +26,14 @@ async function runAttempt<Result>(change: QueueChange, applyChange: (change: Que
   try {
     result = await applyChange(change);
   } catch (error) {
-    // A refusal may rest on a concurrent copy of the same request, whose result the next attempt finds.
+    // A refusal may be caused by a concurrent copy of the same request, whose result the next attempt finds.
     if (error instanceof AppError && (await change.isOutdated())) return null;
     throw error;
   }
   try {
     await change.commitWrites();
   } catch (error) {
-    if (isConflictError(error)) return null;
+    if (hasErrorCode(error, ...CONFLICT_CODES)) return null;
     throw error;
   }
   return { result };

@@ -48,6 +48,7 @@ export class QueueChange {
       Promise.all(ticketQueries.map((query) => change.readQuery(query))),
     ]);
     for (const snapshot of snapshots) change.snapshotsByPath.set(snapshot.ref.path, snapshot);
+    // Throws for a unit of another organisation before any result is used.
     change.getUnitDocument('queueStates');
     change.prefetchedTickets = ticketLists.flat();
     change.nowMs = Date.now();

@@ -6,7 +6,7 @@ import type { z } from 'zod';
  */
 export type Access = 'public' | 'account' | 'staff' | 'operator' | 'admin';
 
-/** What the app and the server agree on for one callable function. */
+/** The access level and schemas of one callable function, shared by the app and the server. */
 export interface Contract {
   access: Access;
   input: z.ZodType;

@@ -1,6 +1,6 @@
 import type { Query } from '../query';
 
-/** Tickets closed before `cutoffMs` that still have a name. An erased ticket leaves the results, so paging needs no cursor. */
+/** Named tickets closed before `cutoffMs`. An erased ticket no longer matches, so paging needs no cursor. */
 export function buildExpiredNamesQuery(orgId: string, cutoffMs: number, limit: number): Query<'tickets'> {
   return {
     collection: 'tickets',
