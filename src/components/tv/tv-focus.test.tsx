@@ -17,6 +17,7 @@ import {
 import { FocusScope } from './focus-scope';
 import { TvButton } from './tv-button';
 import { TvDialog } from './tv-dialog';
+import { TvIconButton } from './tv-icon-button';
 import { useRemoteKeys } from './use-remote-control';
 
 function SampleScreen({ onPress = () => {}, onKey = () => {} }) {
@@ -43,14 +44,18 @@ function SampleScreen({ onPress = () => {}, onKey = () => {} }) {
   );
 }
 
-async function renderSampleScreen(props = {}) {
+async function renderOnTv(content) {
   jest.useFakeTimers();
   render(
     <ServicesContext value={{ formFactor: 'tv', remoteControl: createNativeRemoteControl() }}>
-      <SampleScreen {...props} />
+      {content}
     </ServicesContext>,
   );
   await flushFocus();
+}
+
+function renderSampleScreen(props = {}) {
+  return renderOnTv(<SampleScreen {...props} />);
 }
 
 test('focuses the preferred control', async () => {
@@ -66,6 +71,12 @@ test('calls onPress once for one OK press', async () => {
   await pressOk();
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('reports a disabled icon button as disabled', async () => {
+  await renderOnTv(<TvIconButton icon="chevron-back" label="Previous" isDisabled onPress={() => {}} />);
+
+  expect(screen.getByLabelText('Previous')).toBeDisabled();
 });
 
 test('moves focus to the preferred control when the focused one unmounts', async () => {

@@ -18,9 +18,9 @@ export function TvIconButton({ icon, label, isDisabled, onPress }: TvIconButtonP
   return (
     <TvPressable
       aria-label={label}
-      aria-disabled={isDisabled}
+      isDisabled={isDisabled}
       radius={tvRadii.pill}
-      onPress={() => !isDisabled && onPress()}
+      onPress={onPress}
       style={[styles.button, isDisabled && styles.disabled]}
     >
       <TvIcon name={icon} />

@@ -15,6 +15,8 @@ export interface TvPressableProps extends AccessibilityProps {
   /** The corner radius in canvas pixels. */
   radius?: number;
   hasOutline?: boolean;
+  /** Takes neither presses nor focus, as in an inactive FocusScope. */
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children?: ReactNode;
@@ -29,12 +31,14 @@ export function TvPressable(props: TvPressableProps) {
     hasPreferredFocus,
     radius = tvRadii.card,
     hasOutline = true,
+    isDisabled,
     style,
     children,
     ...rest
   } = props;
   const { remoteControl, formFactor } = useServices();
   const { isActive, registry } = useFocusScope();
+  const isEnabled = isActive && !isDisabled;
   const { scale } = useTvCanvas();
   const styles = useStyles();
   const controlId = useId();
@@ -42,22 +46,22 @@ export function TvPressable(props: TvPressableProps) {
   const isTv = formFactor === 'tv';
   const [isFocused, setIsFocused] = useState(false);
   // `hasTVPreferredFocus` works before the native screen is attached, but on Android it overrides `focusable`.
-  const [hasInitialFocus] = useState(isTv && isActive && hasPreferredFocus);
+  const [hasInitialFocus] = useState(isTv && isEnabled && hasPreferredFocus);
 
   // A control that is disabled while it has focus may get no blur event.
-  if (isFocused && !isActive) setIsFocused(false);
+  if (isFocused && !isEnabled) setIsFocused(false);
 
   useEffect(() => {
     if (hasPreferredFocus) registry.preferControl(controlId);
   }, [hasPreferredFocus, registry, controlId]);
 
   useEffect(() => {
-    if (isActive)
-      return registry.addControl(controlId, () => viewRef.current && remoteControl.requestFocus(viewRef.current));
-  }, [isActive, registry, controlId, remoteControl]);
+    if (!isEnabled) return;
+    return registry.addControl(controlId, () => viewRef.current && remoteControl.requestFocus(viewRef.current));
+  }, [isEnabled, registry, controlId, remoteControl]);
 
   function changeFocus(hasFocus: boolean): void {
-    if (hasFocus && isActive) registry.recordFocus(controlId);
+    if (hasFocus && isEnabled) registry.recordFocus(controlId);
     setIsFocused(hasFocus);
     onFocusChange?.(hasFocus);
   }
@@ -66,9 +70,9 @@ export function TvPressable(props: TvPressableProps) {
     <Pressable
       ref={viewRef}
       role="button"
-      disabled={!isActive}
-      focusable={isActive}
-      tabIndex={isActive ? 0 : -1}
+      disabled={!isEnabled}
+      focusable={isEnabled}
+      tabIndex={isEnabled ? 0 : -1}
       hasTVPreferredFocus={hasInitialFocus}
       onFocus={() => changeFocus(true)}
       onBlur={() => changeFocus(false)}
