@@ -11,7 +11,8 @@ import { formatClockTime } from '@/time-format';
 import { useDeferredDisplayState, useUnitTimezone } from '../display-context';
 import type { RecentCall } from '../runtime/unit-data';
 import { BoardColumn, EmptyColumn } from './board-column';
-import { CARD_GAP, LARGE_CODE_SIZE, type RecentLayout } from './board-layout';
+import { CARD_GAP, type RecentLayout } from './board-layout';
+import { getLargeCodeSize, LargeCode } from './large-code';
 import { LatestCallCard } from './latest-call-card';
 
 const PADDING = 30;
@@ -19,7 +20,9 @@ const GAP = 20;
 const TIME_WIDTH = 84;
 const MIN_CODE_WIDTH = 92;
 const MIN_NAME_WIDTH = 90;
-const MIN_LARGE_ROOM_WIDTH = 140;
+const MIN_LARGE_ROOM_WIDTH = 220;
+const MIN_ROOM_SIZE = 26;
+const DIVIDER_WIDTH = 2;
 
 interface EarlierCallProps {
   call: RecentCall;
@@ -28,7 +31,7 @@ interface EarlierCallProps {
   height: number;
 }
 
-/** The code and the room come first: the name takes what they leave. */
+/** The name gets the width that the code and the room leave. A room too long for one line wraps. */
 function StandardEarlierCall({ call, width, height }: EarlierCallProps) {
   const styles = useStyles();
   const timezone = useUnitTimezone();
@@ -36,8 +39,10 @@ function StandardEarlierCall({ call, width, height }: EarlierCallProps) {
   const textSize = Math.min(34, height * 0.52);
   const codeWidth = Math.max(MIN_CODE_WIDTH, estimateTextWidth(call.ticket_code, codeSize));
   const freeWidth = width - codeWidth - TIME_WIDTH - 2 * GAP;
-  const roomSize = Math.max(26, fitLineFontSize(call.service_point_label, freeWidth, textSize));
-  const hasNameCell = freeWidth - GAP - estimateTextWidth(call.service_point_label, roomSize) >= MIN_NAME_WIDTH;
+  const roomSize = Math.max(MIN_ROOM_SIZE, fitLineFontSize(call.service_point_label, freeWidth, textSize));
+  const roomWidth = estimateTextWidth(call.service_point_label, roomSize);
+  const twoLineHeightRatio = Math.min(1.2, (height - DIVIDER_WIDTH) / (2 * roomSize));
+  const hasNameCell = freeWidth - GAP - roomWidth >= MIN_NAME_WIDTH;
   return (
     <>
       <TvText size={codeSize} weight="extrabold" style={styles.code}>
@@ -51,8 +56,8 @@ function StandardEarlierCall({ call, width, height }: EarlierCallProps) {
         )}
         <TvText
           size={roomSize}
+          lineHeightRatio={roomWidth > freeWidth ? twoLineHeightRatio : undefined}
           weight="extrabold"
-          numberOfLines={1}
           style={hasNameCell ? styles.fixed : styles.shrinking}
         >
           {call.service_point_label}
@@ -66,14 +71,13 @@ function StandardEarlierCall({ call, width, height }: EarlierCallProps) {
 }
 
 function LargeEarlierCall({ call, width, height }: EarlierCallProps) {
-  const codeSize = fitLineFontSize(call.ticket_code, width - GAP - MIN_LARGE_ROOM_WIDTH, LARGE_CODE_SIZE);
-  const roomWidth = width - GAP - estimateTextWidth(call.ticket_code, codeSize);
+  const maxCodeWidth = width - GAP - MIN_LARGE_ROOM_WIDTH;
+  const codeSize = getLargeCodeSize(call.ticket_code, maxCodeWidth);
+  const roomWidth = Math.max(MIN_LARGE_ROOM_WIDTH, width - GAP - estimateTextWidth(call.ticket_code, codeSize));
   return (
     <>
-      <TvText size={codeSize} lineHeightRatio={1.05} weight="extrabold">
-        {call.ticket_code}
-      </TvText>
-      <TvFittedText box={{ width: roomWidth, height: height - 12, maxSize: 72, minSize: 26 }} weight="extrabold">
+      <LargeCode code={call.ticket_code} width={maxCodeWidth} />
+      <TvFittedText box={{ width: roomWidth, height: height - 12, maxSize: 72 }} weight="extrabold">
         {call.service_point_label}
       </TvFittedText>
     </>
@@ -110,7 +114,7 @@ export function RecentColumn({ layout, isLargeText }: { layout: RecentLayout; is
             <View
               key={call.id}
               testID="recent-call"
-              style={[styles.row, index > 0 && styles.divider, { height: layout.earlierCallHeight * scale }]}
+              style={[styles.row, index > 0 && styles.divider, { minHeight: layout.earlierCallHeight * scale }]}
             >
               <EarlierCall call={call} width={layout.width - 2 * PADDING} height={layout.earlierCallHeight} />
             </View>
@@ -129,7 +133,7 @@ const useStyles = createTvStyles({
     backgroundColor: colors.surface,
   },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: GAP },
-  divider: { borderTopWidth: 2, borderColor: colors.border },
+  divider: { borderTopWidth: DIVIDER_WIDTH, borderColor: colors.border },
   code: { minWidth: MIN_CODE_WIDTH },
   details: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: GAP },
   detailsWithName: { justifyContent: 'space-between' },
