@@ -8,7 +8,7 @@ export const SECTION_GAP = 18;
 const COLUMN_GAP = 40;
 export const CARD_GAP = 12;
 
-const STANDARD = {
+const STANDARD_PRESET = {
   waitingWidthRatio: 0.557,
   waitingLimit: 12,
   waitingColumnCount: 2,
@@ -17,7 +17,7 @@ const STANDARD = {
   stackedHeights: { card: 108, latestCall: 228, earlierCall: 66 },
 };
 
-const LARGE_TEXT = {
+const LARGE_TEXT_PRESET = {
   waitingWidthRatio: 0.5,
   waitingLimit: 4,
   waitingColumnCount: 1,
@@ -25,9 +25,6 @@ const LARGE_TEXT = {
   latestCallHeightRatio: 0.5,
   stackedHeights: { card: 160, latestCall: 340, earlierCall: 150 },
 };
-
-/** Ticket codes in Large text: capitals of at least 51 mm on a 55-inch set. */
-export const LARGE_CODE_SIZE = 116;
 
 export interface WaitingLayout {
   width: number;
@@ -44,6 +41,12 @@ export interface RecentLayout {
   earlierCallHeight: number;
 }
 
+interface BoardLayout {
+  waiting: WaitingLayout;
+  recent: RecentLayout;
+  bandRowHeight: number;
+}
+
 interface BoardOptions {
   /** The area inside the overscan margins. */
   width: number;
@@ -56,8 +59,9 @@ interface BoardOptions {
   bandRowCount: number;
 }
 
-function divideSpace(space: number, cardCount: number): number {
-  return (space - CARD_GAP * (cardCount - 1)) / cardCount;
+/** Returns the width or height of each of `cardCount` cards that fill `totalSize`, with gaps between them. */
+function getCardSize(totalSize: number, cardCount: number): number {
+  return (totalSize - CARD_GAP * (cardCount - 1)) / cardCount;
 }
 
 function getBandRowHeight({ isNarrow, bandRowCount }: BoardOptions): number {
@@ -73,13 +77,9 @@ function getColumnHeight(options: BoardOptions): number {
 }
 
 /** Side by side, the columns share the height that the banner and the band leave. Stacked, they scroll. */
-export function getBoardLayout(options: BoardOptions): {
-  waiting: WaitingLayout;
-  recent: RecentLayout;
-  bandRowHeight: number;
-} {
+export function getBoardLayout(options: BoardOptions): BoardLayout {
   const { width, isCompact, isNarrow, isLargeText } = options;
-  const preset = isLargeText ? LARGE_TEXT : STANDARD;
+  const preset = isLargeText ? LARGE_TEXT_PRESET : STANDARD_PRESET;
   const columnCount = isNarrow ? 1 : preset.waitingColumnCount;
   const waitingWidth = isCompact ? width : (width - COLUMN_GAP) * preset.waitingWidthRatio;
   const columnHeight = getColumnHeight(options);
@@ -87,7 +87,7 @@ export function getBoardLayout(options: BoardOptions): {
   const heights = isCompact
     ? preset.stackedHeights
     : {
-        card: divideSpace(columnHeight, preset.waitingLimit / columnCount),
+        card: getCardSize(columnHeight, preset.waitingLimit / columnCount),
         latestCall: latestCallHeight,
         earlierCall: (columnHeight - latestCallHeight - CARD_GAP) / preset.earlierCallLimit,
       };
@@ -96,7 +96,7 @@ export function getBoardLayout(options: BoardOptions): {
       width: waitingWidth,
       limit: preset.waitingLimit,
       columnCount,
-      cardWidth: divideSpace(waitingWidth, columnCount),
+      cardWidth: getCardSize(waitingWidth, columnCount),
       cardHeight: heights.card,
     },
     recent: {

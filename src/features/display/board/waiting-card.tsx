@@ -10,7 +10,7 @@ import { useLocale } from '@/i18n';
 import { colors, tvRadii } from '@/theme';
 
 import type { WaitingRow } from '../runtime/unit-data';
-import { LARGE_CODE_SIZE } from './board-layout';
+import { getLargeCodeSize, LargeCode } from './large-code';
 
 interface WaitingCardProps {
   ticket: WaitingRow;
@@ -83,13 +83,14 @@ function StandardContent({ ticket, rank, width, height }: WaitingCardProps) {
 function LargeContent({ ticket, width, height }: WaitingCardProps) {
   const styles = useStyles();
   const contentWidth = width - 2 * PADDING - GAP;
-  const codeSize = fitLineFontSize(ticket.code, contentWidth, Math.max(LARGE_CODE_SIZE, Math.min(140, height * 0.8)));
+  const maxCodeSize = Math.min(140, height * 0.8);
+  const codeSize = getLargeCodeSize(ticket.code, contentWidth, maxCodeSize);
   const detailsWidth = contentWidth - estimateTextWidth(ticket.code, codeSize);
   return (
     <>
-      <TvText size={codeSize} lineHeightRatio={1.05} weight="extrabold" style={styles.largeCode}>
-        {ticket.code}
-      </TvText>
+      <View style={styles.largeCode}>
+        <LargeCode code={ticket.code} width={contentWidth} maxSize={maxCodeSize} />
+      </View>
       {detailsWidth >= MIN_LARGE_DETAILS_WIDTH && (
         <View style={styles.largeDetails}>
           <CustomerName name={ticket.customer_name} size={Math.min(54, height * 0.34)} />
