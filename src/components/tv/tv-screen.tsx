@@ -6,6 +6,7 @@ import { useLocale } from '@/i18n';
 import { colors, tvCanvas } from '@/theme';
 
 import { LogoMark } from '../logo-mark';
+import { fitLineFontSize } from './text-fit';
 import { createTvStyles, useTvCanvas } from './tv-canvas';
 import { TvIconButton } from './tv-icon-button';
 import { TvText } from './tv-text';
@@ -39,6 +40,11 @@ export function TvScreen({ children }: { children: ReactNode }) {
   return <View style={[styles.screen, { paddingHorizontal: horizontal, paddingVertical: vertical }]}>{children}</View>;
 }
 
+const MAX_TITLE_SIZE = 46;
+/** Two lines of this size fit the header's height. */
+const MIN_TITLE_SIZE = 30;
+const TITLE_WIDTH_RATIO = 0.6;
+
 interface TvHeaderProps {
   title: string;
   /** Replaces the logo with a back button. */
@@ -51,6 +57,8 @@ export function TvHeader({ title, onBack, children }: TvHeaderProps) {
   const { t } = useLocale();
   const styles = useStyles();
   const { scale } = useTvCanvas();
+  const titleWidth = useContentSize().width * TITLE_WIDTH_RATIO;
+  const titleSize = Math.max(MIN_TITLE_SIZE, fitLineFontSize(title, titleWidth, MAX_TITLE_SIZE));
   return (
     <View style={styles.header}>
       {onBack ? (
@@ -58,7 +66,14 @@ export function TvHeader({ title, onBack, children }: TvHeaderProps) {
       ) : (
         <LogoMark size={64 * scale} />
       )}
-      <TvText role="heading" size={46} weight="extrabold" numberOfLines={1} style={styles.title}>
+      <TvText
+        role="heading"
+        size={titleSize}
+        lineHeightRatio={1.2}
+        weight="extrabold"
+        numberOfLines={titleSize === MIN_TITLE_SIZE ? 2 : 1}
+        style={styles.title}
+      >
         {title}
       </TvText>
       {children}
