@@ -3,15 +3,14 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { MissingSettingsScreen } from './missing-settings-screen';
 
-test('names each missing setting', () => {
+test('names each missing setting', async () => {
   render(
     <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>
       <MissingSettingsScreen missingNames={['FIREBASE_API_KEY', 'FIREBASE_PROJECT_ID']} />
     </SafeAreaInsetsContext>,
   );
 
-  expect(screen.getAllByText(/^FIREBASE_/).map((text) => text.props.children)).toEqual([
-    'FIREBASE_API_KEY',
-    'FIREBASE_PROJECT_ID',
-  ]);
+  const texts = await screen.findAllByText(/^FIREBASE_/);
+
+  expect(texts.map((text) => text.props.children)).toEqual(['FIREBASE_API_KEY', 'FIREBASE_PROJECT_ID']);
 });
