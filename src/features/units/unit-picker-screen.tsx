@@ -10,16 +10,14 @@ import { TvEmptyState, TvLoadingState } from '@/components/tv/tv-empty-state';
 import { TvHeader, TvScreen } from '@/components/tv/tv-screen';
 import { TvScrollView } from '@/components/tv/tv-scroll-view';
 import { TvText } from '@/components/tv/tv-text';
-import { compareLabels } from '@/domain/text';
-import { useStaffUser } from '@/features/auth/use-session';
 import { useDeviceConfig } from '@/features/display-settings/device-config-store';
 import { SignOutDialog } from '@/features/display-settings/sign-out-dialog';
 import { selectDisplayUnit } from '@/features/display/cache/select-display-unit';
 import { getErrorMessage, useLocale } from '@/i18n';
-import { useLiveQuery } from '@/services/hooks/use-live-data';
 import { useServices } from '@/services/services-context';
 
 import { UnitRow } from './unit-row';
+import { useUnits } from './use-units';
 
 function openDisplay(): void {
   router.replace('/display');
@@ -28,7 +26,7 @@ function openDisplay(): void {
 function UnitList({ savedUnitId }: { savedUnitId: string | null }) {
   const { t } = useLocale();
   const services = useServices();
-  const { data: units, error, retry } = useLiveQuery({ collection: 'units', orgId: useStaffUser().org_id });
+  const { data: units, error, retry } = useUnits();
 
   function selectUnit(unitId: string): void {
     selectDisplayUnit(services, unitId);
@@ -43,12 +41,12 @@ function UnitList({ savedUnitId }: { savedUnitId: string | null }) {
     );
   }
   if (!units) return <TvLoadingState />;
-  if (units.length === 0)
+  if (units.length === 0) {
     return <TvEmptyState icon="business-outline" title={t('units.empty')} message={t('units.emptyHint')} />;
+  }
 
-  const sortedUnits = [...units].sort((first, second) => compareLabels(first.name, second.name));
-  const preferredUnit = units.find((unit) => unit.id === savedUnitId) ?? sortedUnits[0];
-  return sortedUnits.map((unit) => (
+  const preferredUnit = units.find((unit) => unit.id === savedUnitId) ?? units[0];
+  return units.map((unit) => (
     <UnitRow
       key={unit.id}
       unit={unit}

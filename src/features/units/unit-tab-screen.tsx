@@ -14,8 +14,9 @@ import type { Unit } from '@/domain/documents';
 import { useStaffUser } from '@/features/auth/use-session';
 import { useUnitConnection } from '@/features/connection/use-unit-connection';
 import { useLocale } from '@/i18n';
-import { colors, radii, spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
+import { CONNECTION_COLORS } from './connection-colors';
 import { useStaffUnit } from './use-staff-unit';
 
 interface UnitTabScreenProps {
@@ -24,8 +25,6 @@ interface UnitTabScreenProps {
   /** Mounted again when the unit changes. */
   children: (unit: Unit) => ReactNode;
 }
-
-const CONNECTION_COLORS = { live: colors.success, reconnecting: colors.warning, offline: colors.error };
 
 /** Extends the one-line subtitle to a full touch target. */
 const SUBTITLE_HIT_SLOP = { top: 20, bottom: 8 };

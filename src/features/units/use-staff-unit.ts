@@ -9,6 +9,7 @@ import { useLiveDocument, useLiveQuery } from '@/services/hooks/use-live-data';
 import { useServices } from '@/services/services-context';
 
 import { getStaffSelectionStore } from './staff-selection-store';
+import { useUnits } from './use-units';
 
 type Selection = Pick<StaffPreferences, 'unit_id' | 'service_point_id'>;
 
@@ -19,8 +20,8 @@ function useStaffSelection() {
   const services = useServices();
   const { id, org_id: orgId } = useStaffUser();
   const store = getStaffSelectionStore(services);
-  const stored = useStore(store).selection;
-  const selection = stored?.id === id && stored.org_id === orgId ? stored : null;
+  const storedSelection = useStore(store).selection;
+  const selection = storedSelection?.id === id && storedSelection.org_id === orgId ? storedSelection : null;
   const { data: preferences, error, retry } = useLiveDocument('staffPreferences', selection ? null : id);
 
   useEffect(() => {
@@ -29,11 +30,11 @@ function useStaffSelection() {
   }, [store, preferences, id, orgId]);
 
   function saveSelection(fields: Selection): void {
-    const next = { ...fields, id, org_id: orgId };
-    store.setState({ selection: next });
+    const newSelection = { ...fields, id, org_id: orgId };
+    store.setState({ selection: newSelection });
     services.device.playHaptic('selection');
     // This device already has the choice. A failed save only leaves the default for other devices unchanged.
-    services.database.savePreferences(next).catch(() => {});
+    services.database.savePreferences(newSelection).catch(() => {});
   }
 
   return { selection, saveSelection, error, retry };
@@ -41,11 +42,9 @@ function useStaffSelection() {
 
 /** Returns the organisation's units by name and the chosen one, by default the first. Both are undefined while loading. */
 export function useStaffUnit() {
-  const { org_id: orgId } = useStaffUser();
   const { selection, saveSelection, ...preferences } = useStaffSelection();
-  const { data, error, retry } = useLiveQuery({ collection: 'units', orgId });
-  const units =
-    selection && data ? [...data].sort((first, second) => compareLabels(first.name, second.name)) : undefined;
+  const { data, error, retry } = useUnits();
+  const units = selection ? data : undefined;
   const unit = units?.find(({ id }) => id === selection?.unit_id) ?? units?.[0];
   return {
     units,
@@ -71,18 +70,18 @@ export function useStaffServicePoint(unit: Unit) {
   const { selection, saveSelection } = useStaffSelection();
   const { data, error, retry } = useLiveQuery(buildUnitQuery('servicePoints', { orgId: unit.org_id, unitId: unit.id }));
   const servicePoints = data && [...data].sort((first, second) => compareLabels(first.label, second.label));
-  const chosen =
+  const selectedPoint =
     servicePoints?.find(({ id }) => id === selection?.service_point_id) ?? servicePoints?.find(({ active }) => active);
 
   // Stores the default, so that a service point added later cannot replace it.
   useEffect(() => {
-    if (!selection || !chosen || chosen.id === selection.service_point_id) return;
-    store.setState({ selection: { ...selection, unit_id: chosen.unit_id, service_point_id: chosen.id } });
-  }, [store, selection, chosen]);
+    if (!selection || !selectedPoint || selectedPoint.id === selection.service_point_id) return;
+    store.setState({ selection: { ...selection, unit_id: selectedPoint.unit_id, service_point_id: selectedPoint.id } });
+  }, [store, selection, selectedPoint]);
 
   return {
     servicePoints,
-    servicePoint: chosen?.active ? chosen : undefined,
+    servicePoint: selectedPoint?.active ? selectedPoint : undefined,
     error,
     retry,
     selectServicePoint: (id: string) => saveSelection({ unit_id: unit.id, service_point_id: id }),

@@ -6,6 +6,7 @@ import { TvHeader, useContentSize } from '@/components/tv/tv-screen';
 import { TvIcon, TvText } from '@/components/tv/tv-text';
 import { MINUTE_MS } from '@/domain/unit-time';
 import { useServerNow } from '@/features/connection/server-clock';
+import { CONNECTION_COLORS } from '@/features/units/connection-colors';
 import { useLocale } from '@/i18n';
 import { useServices } from '@/services/services-context';
 import { colors, tvRadii } from '@/theme';
@@ -13,8 +14,6 @@ import { formatClockTime, formatShortDate } from '@/time-format';
 
 import { useDisplayState } from '../display-context';
 import { TOUCH_HEADER_HEIGHT } from './board-layout';
-
-const CONNECTION_COLORS = { live: colors.success, reconnecting: colors.warning, offline: colors.error };
 
 /** Below this content width the status has a row of its own. */
 const MIN_SINGLE_ROW_WIDTH = 1300;
