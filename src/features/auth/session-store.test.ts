@@ -1,63 +1,22 @@
 import { AppError } from '@/domain/app-error';
-import { getDeviceConfigStore } from '@/features/display-settings/device-config-store';
 
 import { createFakeServices, ORG_ID, UNIT_ID, USER_ID } from '../../../tests/support/fake-services';
+import {
+  advanceMinutes,
+  connectNetwork,
+  createTvServices,
+  expectErasedData,
+  getSession,
+  getUnitId,
+  startApp,
+  startSuspendedTv,
+} from '../../../tests/support/session-harness';
 import { getSessionStore } from './session-store';
 
-const MINUTE_MS = 60_000;
 const ACCOUNT = { uid: USER_ID, email: 'alex@example.com', isEmailVerified: true };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
-
-const advanceMinutes = (minutes) => jest.advanceTimersByTimeAsync(minutes * MINUTE_MS);
-const getSession = (services) => getSessionStore(services).getState();
-const getUnitId = (services) => getDeviceConfigStore(services).getState().unit_id;
-
-function createTvServices(options) {
-  const services = createFakeServices({
-    role: 'display',
-    formFactor: 'tv',
-    deviceConfig: { unit_id: UNIT_ID },
-    ...options,
-  });
-  jest.spyOn(services.sqlite, 'deleteDatabase').mockResolvedValue();
-  return services;
-}
-
-async function startApp(services) {
-  getSessionStore(services);
-  await advanceMinutes(0);
-  return services;
-}
-
-function restartApp(services) {
-  jest.clearAllTimers();
-  return startApp({ ...services });
-}
-
-function disconnectNetwork(services) {
-  services.database.setOnline(false);
-  services.auth.refreshIdToken.mockRejectedValue(new AppError('network', 'offline'));
-  getSessionStore(services).verifySession();
-}
-
-function connectNetwork(services) {
-  services.database.setOnline(true);
-  services.auth.refreshIdToken.mockResolvedValue();
-}
-
-async function startSuspendedTv() {
-  const services = await startApp(createTvServices());
-  disconnectNetwork(services);
-  await advanceMinutes(61);
-  return services;
-}
-
-function expectErasedData(services) {
-  expect(getUnitId(services)).toBeNull();
-  expect(services.sqlite.deleteDatabase).toHaveBeenCalled();
-}
 
 describe('start', () => {
   test('uses the saved StaffUser before Auth has loaded', () => {
@@ -89,103 +48,6 @@ describe('start', () => {
     await advanceMinutes(24 * 60);
 
     expect(services.auth.refreshIdToken).not.toHaveBeenCalled();
-  });
-});
-
-describe('grace period', () => {
-  test('keeps the session after 59 minutes of failed refresh', async () => {
-    const services = await startApp(createTvServices());
-    disconnectNetwork(services);
-
-    await advanceMinutes(59);
-
-    expect(getSession(services).status).toBe('signed_in');
-  });
-
-  test('goes to Sign-in after 61 minutes', async () => {
-    expect(getSession(await startSuspendedTv())).toEqual({ status: 'signed_out', reason: 'offline' });
-  });
-
-  test('resumes with its unit when the network returns', async () => {
-    const services = await startSuspendedTv();
-
-    connectNetwork(services);
-    await advanceMinutes(0.5);
-
-    expect(getSession(services).status).toBe('signed_in');
-    expect(getUnitId(services)).toBe(UNIT_ID);
-  });
-
-  test('retries at once on a network-restored event', async () => {
-    const services = await startSuspendedTv();
-
-    connectNetwork(services);
-    services.device.emitResume();
-    await advanceMinutes(0);
-
-    expect(getSession(services).status).toBe('signed_in');
-  });
-
-  test('starts again after a successful refresh', async () => {
-    const services = await startApp(createTvServices());
-    disconnectNetwork(services);
-    await advanceMinutes(50);
-    connectNetwork(services);
-    await advanceMinutes(1);
-
-    disconnectNetwork(services);
-    await advanceMinutes(50);
-
-    expect(getSession(services).status).toBe('signed_in');
-  });
-
-  test('continues across a restart', async () => {
-    const services = await startApp(createTvServices());
-    disconnectNetwork(services);
-    await advanceMinutes(40);
-
-    const restarted = await restartApp(services);
-    await advanceMinutes(21);
-
-    expect(getSession(restarted).status).toBe('signed_out');
-  });
-
-  test('ignores a device clock that jumps three days', async () => {
-    const services = await startApp(createTvServices());
-    disconnectNetwork(services);
-    await advanceMinutes(1);
-
-    jest.setSystemTime(Date.now() + 3 * 24 * 60 * MINUTE_MS);
-    await advanceMinutes(1);
-
-    expect(getSession(services).status).toBe('signed_in');
-  });
-
-  test('keeps a display up for 59 minutes after its token is revoked', async () => {
-    const services = await startApp(createTvServices());
-
-    services.auth.setAccount(null);
-    await advanceMinutes(59);
-
-    expect(getSession(services).status).toBe('signed_in');
-  });
-
-  test('erases a display 61 minutes after its token is revoked', async () => {
-    const services = await startApp(createTvServices());
-
-    services.auth.setAccount(null);
-    await advanceMinutes(61);
-
-    expect(getSession(services)).toEqual({ status: 'signed_out', reason: 'expired' });
-    expectErasedData(services);
-  });
-
-  test('does not apply to a phone whose token is revoked', async () => {
-    const services = await startApp(createTvServices({ role: 'operator', formFactor: 'touch' }));
-
-    services.auth.setAccount(null);
-
-    expect(getSession(services).status).toBe('signed_out');
   });
 });
 
