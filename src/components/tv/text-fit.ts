@@ -21,11 +21,11 @@ const LATIN_LINE_HEIGHT_RATIO = 1.2;
 const NON_LATIN_LINE_HEIGHT_RATIO = 1.4;
 
 const SIZE_STEP = 2;
-const SMALLEST_SIZE = 12;
+const DEFAULT_MIN_SIZE = 12;
 const MIN_READABLE_SIZE = 26;
-/** A word is split across lines only if keeping it whole needs less than this share of `maxSize`. */
+/** A word is split across lines only if keeping it whole needs less than this ratio of `maxSize`. */
 const MIN_WHOLE_WORD_RATIO = 0.18;
-/** One line is preferred while it keeps this share of the size that wrapping allows. */
+/** One line is preferred while it keeps this ratio of the size that wrapping allows. */
 const MIN_SINGLE_LINE_RATIO = 0.65;
 /** Spaces, and the scripts that wrap between any two characters. */
 const BREAK_PATTERN = /[ \u0e00-\u0e7f\u2e80-\u9fff]/;
@@ -71,7 +71,7 @@ function countLines(wordWidthsEm: number[], lineWidthEm: number): number {
   return lineCount;
 }
 
-function fitWrappedFontSize(text: string, { width, height, maxSize, minSize = SMALLEST_SIZE }: TextBox): number {
+function fitWrappedFontSize(text: string, { width, height, maxSize, minSize = DEFAULT_MIN_SIZE }: TextBox): number {
   const wordWidthsEm = text.split(' ').map((word) => estimateTextWidth(word, 1));
   const lineHeightRatio = getLineHeightRatio(text);
   const wholeWordSize = Math.min(...text.split(BREAK_PATTERN).map((word) => fitLineFontSize(word, width, maxSize)));

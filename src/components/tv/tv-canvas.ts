@@ -2,7 +2,7 @@ import { Platform, StyleSheet, useWindowDimensions, type TextStyle } from 'react
 
 import { tvCanvas } from '@/theme';
 
-/** Android TV reports 960×540. Below that scale, 26 px canvas text would be unreadable in the hand. */
+/** Android TV reports 960×540. Below that scale, 26 px canvas text would be unreadable on a phone. */
 const MIN_SCALE = 0.5;
 const MIN_COMPACT_SCALE = 0.55;
 const MAX_COMPACT_SCALE = 1;

@@ -21,7 +21,7 @@ interface TvDialogProps {
 
 /**
  * A confirmation that fills its parent. Render it after the content that it covers, and put that content in an
- * inactive FocusScope. It is no native Modal, which would cover the call overlay. Back cancels.
+ * inactive FocusScope. It is not a native Modal, which would cover the call overlay. Back cancels.
  */
 export function TvDialog({
   title,

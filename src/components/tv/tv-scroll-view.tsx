@@ -4,12 +4,12 @@ import { createTvStyles } from './tv-canvas';
 
 const OUTLINE_MARGIN = 14;
 
-/** A list of controls that fills its parent, with room for the focus outline, which a ScrollView would clip. */
+/** A list of controls that fills its parent, with a margin for the focus outline, which a ScrollView would clip. */
 export function TvScrollView({ style, contentContainerStyle, ...props }: ScrollViewProps) {
   const styles = useStyles();
   return (
     <ScrollView
-      style={[styles.scroller, style]}
+      style={[styles.scrollView, style]}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...props}
     />
@@ -17,6 +17,6 @@ export function TvScrollView({ style, contentContainerStyle, ...props }: ScrollV
 }
 
 const useStyles = createTvStyles({
-  scroller: { flex: 1, marginHorizontal: -OUTLINE_MARGIN },
+  scrollView: { flex: 1, marginHorizontal: -OUTLINE_MARGIN },
   content: { padding: OUTLINE_MARGIN },
 });

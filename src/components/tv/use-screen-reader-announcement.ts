@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader say `text` on mount and whenever it changes. */
+/** Announces `text` to the screen reader on mount and whenever it changes. */
 export function useScreenReaderAnnouncement(text: string): void {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);

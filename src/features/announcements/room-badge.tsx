@@ -11,7 +11,7 @@ import { FLASH_ANIMATION } from './flash-animation';
 
 interface RoomBadgeProps {
   label: string;
-  /** The most that the badge may take, in canvas pixels. */
+  /** The badge's maximum size, in canvas pixels. */
   width: number;
   height: number;
   isFlashing?: boolean;
@@ -20,13 +20,13 @@ interface RoomBadgeProps {
 
 const MAX_FONT_SIZE = 200;
 
-/** The room of a call. The filled face lies on the outlined one, so a flash changes only an opacity. */
+/** The room of a call. The filled layer covers the outlined one, so a flash changes only an opacity. */
 export function RoomBadge({ label, width, height, isFlashing, testID }: RoomBadgeProps) {
   const { scale } = useTvCanvas();
   const box = { width: width * 0.76, height: height * 0.8, maxSize: MAX_FONT_SIZE };
   const iconSize = Math.min(fitFontSize(label, box), width * 0.1);
   const borderWidth = height * 0.035;
-  const faceStyle = {
+  const layerStyle = {
     gap: width * 0.02 * scale,
     paddingHorizontal: width * 0.05 * scale,
     paddingVertical: height * 0.06 * scale,
@@ -47,10 +47,10 @@ export function RoomBadge({ label, width, height, isFlashing, testID }: RoomBadg
 
   return (
     <View>
-      <View style={[styles.face, faceStyle]}>{renderContent('accent', testID)}</View>
+      <View style={[styles.layer, layerStyle]}>{renderContent('accent', testID)}</View>
       <Animated.View
         aria-hidden
-        style={[StyleSheet.absoluteFill, styles.face, styles.filledFace, faceStyle, isFlashing && FLASH_ANIMATION]}
+        style={[StyleSheet.absoluteFill, styles.layer, styles.filledLayer, layerStyle, isFlashing && FLASH_ANIMATION]}
       >
         {renderContent('accentForeground')}
       </Animated.View>
@@ -59,6 +59,6 @@ export function RoomBadge({ label, width, height, isFlashing, testID }: RoomBadg
 }
 
 const styles = StyleSheet.create({
-  face: { flexDirection: 'row', alignItems: 'center', borderColor: colors.accent },
-  filledFace: { backgroundColor: colors.accent },
+  layer: { flexDirection: 'row', alignItems: 'center', borderColor: colors.accent },
+  filledLayer: { backgroundColor: colors.accent },
 });

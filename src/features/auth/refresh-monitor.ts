@@ -11,7 +11,7 @@ const STORAGE_KEY = 'refresh-failure-ms';
 interface RefreshListener {
   onRefresh(): void;
   /** Called after each failed refresh once the grace period is over. */
-  onGraceEnd(reason: ErrorReason): void;
+  onGracePeriodEnd(reason: ErrorReason): void;
 }
 
 /**
@@ -27,9 +27,9 @@ export function createRefreshMonitor({ auth, storage, device }: Services, listen
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const isFailing = () => failureDurationMs !== null;
-  const isGraceOver = () => (failureDurationMs ?? 0) >= GRACE_PERIOD_MS;
+  const isGracePeriodOver = () => (failureDurationMs ?? 0) >= GRACE_PERIOD_MS;
 
-  /** Forgets the failures and ignores the result of a pending refresh. */
+  /** Clears the failure duration and ignores the result of a pending refresh. */
   function resetFailures(): void {
     if (isFailing()) storage.removeItem(STORAGE_KEY);
     clearTimeout(retryTimer);
@@ -50,7 +50,7 @@ export function createRefreshMonitor({ auth, storage, device }: Services, listen
     pendingRefresh = null;
     retryTimer = setTimeout(refreshToken, RETRY_DELAY_MS);
     writeStoredValue(storage, STORAGE_KEY, failureDurationMs);
-    if (isGraceOver()) listener.onGraceEnd(getErrorReason(error));
+    if (isGracePeriodOver()) listener.onGracePeriodEnd(getErrorReason(error));
   }
 
   /** Forces a refresh, because a cached token says nothing about the network or the account. */
@@ -72,5 +72,5 @@ export function createRefreshMonitor({ auth, storage, device }: Services, listen
   device.subscribeToResume(retryIfFailing);
   retryIfFailing();
 
-  return { refreshToken, resetFailures, isGraceOver };
+  return { refreshToken, resetFailures, isGracePeriodOver };
 }

@@ -40,7 +40,7 @@ export function isDisplaySession(staffUser: StaffUser, formFactor: FormFactor): 
 /** Starts from the saved StaffUser, so that routing waits for no request, then follows Auth and the server. */
 export const getSessionStore = memoizeByServices((services) => {
   const { auth, database, storage, sqlite, formFactor } = services;
-  /** Whose data the device holds. It outlasts a session that is suspended as `offline`. */
+  /** The owner of the data on this device. It is kept while the session is suspended as `offline`. */
   let savedStaffUser = readStoredValue(storage, STORAGE_KEY, documentSchemas.staffUsers);
   let pairingGrant: PairingGrant | null = null;
   /** Auth applies a sign-out only after it has loaded, and first reports the account that it loaded. */
@@ -48,12 +48,15 @@ export const getSessionStore = memoizeByServices((services) => {
   let endReason: SignOutReason | undefined;
   let unsubscribeStaffUser: Unsubscribe | undefined;
 
-  const refreshMonitor = createRefreshMonitor(services, { onRefresh: resumeSession, onGraceEnd: handleGraceEnd });
+  const refreshMonitor = createRefreshMonitor(services, {
+    onRefresh: resumeSession,
+    onGracePeriodEnd: handleGracePeriodEnd,
+  });
   const store = createStore<Session>(() => (savedStaffUser ? buildSession(savedStaffUser) : { status: 'checking' }));
   const checkTimer = savedStaffUser ? undefined : setTimeout(suspendSession, SESSION_CHECK_TIMEOUT_MS);
 
   function buildSession(staffUser: StaffUser): Session {
-    if (refreshMonitor.isGraceOver()) return { status: 'signed_out', reason: 'offline' };
+    if (refreshMonitor.isGracePeriodOver()) return { status: 'signed_out', reason: 'offline' };
     return { status: 'signed_in', staffUser };
   }
 
@@ -91,7 +94,7 @@ export const getSessionStore = memoizeByServices((services) => {
     await auth.signOut().catch(console.warn);
   }
 
-  function handleGraceEnd(reason: ErrorReason): void {
+  function handleGracePeriodEnd(reason: ErrorReason): void {
     if (reason === 'session_expired' || reason === 'account_disabled') void endSession('expired');
     else suspendSession();
   }
@@ -124,7 +127,7 @@ export const getSessionStore = memoizeByServices((services) => {
     unsubscribeStaffUser?.();
     if (account && account.uid === signedOutUid) return;
     signedOutUid = undefined;
-    // Auth drops an account whose refresh token is revoked. A display stays up for the grace period.
+    // Auth drops an account whose refresh token is revoked. A display stays signed in for the grace period.
     if (!account && hasGracePeriod()) return verifySession();
 
     if (savedStaffUser && savedStaffUser.id !== account?.uid) {

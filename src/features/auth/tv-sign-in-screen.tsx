@@ -51,7 +51,7 @@ export function TvSignInScreen() {
   const [editedField, setEditedField] = useState<FieldName | null>(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
-  // A set that went to standby could not return to Display by itself.
+  // A TV in standby could not return to Display by itself.
   useEffect(() => (reason === 'offline' ? device.keepScreenAwake() : undefined), [device, reason]);
 
   function openKeyboard(name: FieldName): void {

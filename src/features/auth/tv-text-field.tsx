@@ -19,7 +19,7 @@ interface TvTextFieldProps {
   onPress: () => void;
 }
 
-/** Shows a form value and opens the on-screen keyboard. It is no TextInput, which would capture the D-pad. */
+/** Shows a form value and opens the on-screen keyboard. It is not a TextInput, which would capture the D-pad. */
 export function TvTextField({ control, name, label, isMasked, isEditing, ...props }: TvTextFieldProps) {
   const styles = useStyles();
   const value = useWatch({ control, name });

@@ -87,7 +87,7 @@ export function StepperRow<Value>(props: StepperRowProps<Value>) {
     );
   }
 
-  // OK cycles through the options, except on a meter, where that would jump from loudest to silent.
+  // OK cycles through the options, except on a meter, where that would jump from the maximum to 0.
   const cycleValue = () => stepValue(isLast && meterRatio === undefined ? -index : 1);
   return (
     <SettingRow

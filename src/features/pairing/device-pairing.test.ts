@@ -56,7 +56,7 @@ test('signs in and saves the approved unit', async () => {
   expect(getDeviceConfigStore(services).getState().unit_id).toBe(UNIT_ID);
 });
 
-test('collects the token again after a failed sign-in', async () => {
+test('fetches the token again after a failed sign-in', async () => {
   deviceCodeStatus.mockResolvedValue(APPROVAL);
   services.auth.signInWithToken.mockRejectedValueOnce(NETWORK_ERROR);
 

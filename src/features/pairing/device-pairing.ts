@@ -26,7 +26,7 @@ export function startDevicePairing(services: Services, onChange: (state: Pairing
   let isStopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function continueAfter(delayMs: number, state: PairingState, runStep: () => Promise<void>): void {
+  function scheduleStep(delayMs: number, state: PairingState, runStep: () => Promise<void>): void {
     if (isStopped) return;
     onChange(state);
     timer = setTimeout(runStep, delayMs);
@@ -35,7 +35,7 @@ export function startDevicePairing(services: Services, onChange: (state: Pairing
   function schedulePoll(deviceCode: DeviceCode, isConnected: boolean): void {
     const { code, expiresAtMs } = deviceCode;
     const isUsable = isConnected || performance.now() < expiresAtMs;
-    continueAfter(
+    scheduleStep(
       POLL_INTERVAL_MS,
       isUsable ? { status: 'waiting', code, expiresAtMs, isConnected } : { status: 'unavailable' },
       () => pollStatus(deviceCode),
@@ -48,11 +48,11 @@ export function startDevicePairing(services: Services, onChange: (state: Pairing
       schedulePoll({ code, device_secret, expiresAtMs: performance.now() + expires_in_ms }, true);
     } catch (error) {
       const delayMs = getErrorReason(error) === 'rate_limited' ? RATE_LIMITED_RETRY_DELAY_MS : START_RETRY_DELAY_MS;
-      continueAfter(delayMs, { status: 'unavailable' }, requestCode);
+      scheduleStep(delayMs, { status: 'unavailable' }, requestCode);
     }
   }
 
-  /** Only the server ends a code, so an approval in its last seconds is still collected. */
+  /** Only the server expires a code, so an approval in its last seconds is still received. */
   async function pollStatus(deviceCode: DeviceCode): Promise<void> {
     const { code, device_secret } = deviceCode;
     try {

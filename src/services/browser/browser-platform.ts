@@ -8,7 +8,7 @@ import { createBrowserAudioService } from '../speech/browser-audio-service';
 import { createSpeechService } from '../speech/speech-service';
 import { createSqliteService } from '../sqlite/sqlite-service';
 
-// The router answers the browser's Back by resetting its state, which no `beforeRemove` listener of a nested stack
+// The router handles the browser's Back by resetting its state, which no `beforeRemove` listener of a nested stack
 // can prevent. The Navigation API cancels the traversal itself; a browser without it guards only the unload.
 function guardPageExit(confirmLeave: (leave: () => void) => void): () => void {
   const controller = new AbortController();

@@ -5,6 +5,6 @@ export interface TextFile {
 }
 
 export interface FileExportService {
-  /** Hands `file` to the user: through the share sheet on a device, as a download in a browser. */
+  /** Exports `file`: through the share sheet on a device, as a download in a browser. */
   exportFile(file: TextFile): Promise<void>;
 }

@@ -22,8 +22,8 @@ const batchGetResponseSchema = z.tuple([
 ]);
 
 /**
- * Reads the unit's `queueStates` document through Firestore's REST API. The SDK is no health check: without a
- * network its listeners raise no error, and its reads hang or answer from the cache.
+ * Reads the unit's `queueStates` document through Firestore's REST API. The SDK cannot serve as a health check: without a
+ * network its listeners raise no error, and its reads hang or resolve from the cache.
  */
 export function runHealthCheck(
   { firestoreOrigin, projectId }: FirebaseSettings,

@@ -5,7 +5,7 @@ export interface JsonResponse {
   body: unknown;
 }
 
-/** Posts `body` with an optional ID token. A failed transfer or a non-JSON answer rejects with reason `network`. */
+/** Posts `body` with an optional ID token. A failed transfer or a non-JSON response rejects with reason `network`. */
 export async function postJson(
   url: string,
   body: unknown,

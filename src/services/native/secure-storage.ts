@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '../key-value-storage';
 // A display starts unattended after a power cut, so values must be readable while the device is locked.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-// SecureStore deletes only asynchronously, which could overtake a later write. A removal overwrites instead.
+// SecureStore deletes only asynchronously, so a deletion could finish after a later write. A removal overwrites instead.
 const REMOVED_VALUE = 'null';
 
 /** SecureStore accepts only `[\w.-]` in a key, and Firebase Auth's keys contain `:`, `[` and `]`. */

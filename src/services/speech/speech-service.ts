@@ -18,7 +18,7 @@ export interface SpeechService {
   speakText(text: string, options: PlaybackOptions & { language: Language }): Promise<void>;
 }
 
-/** Android lists its voices once its engine has started. A browser with no voices never answers. */
+/** Android lists its voices once its engine has started. A browser with no voices never responds. */
 const VOICE_LIST_TIMEOUT_MS = Platform.OS === 'web' ? 500 : 3_000;
 
 /** Android ignores the result of speak() and iOS never reports an error, so a failure can fire no callback. */

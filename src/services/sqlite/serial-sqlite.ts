@@ -10,11 +10,11 @@ export interface SqlDatabase {
 
 /** The display's cache database. Tasks and deletions run one at a time, in the order requested. */
 export interface SqliteService {
-  /** If `task` rejects, the file is taken to be corrupt: it is replaced by an empty one and `task` runs once more. */
+  /** If `task` rejects, the file is assumed to be corrupt: it is replaced by an empty one and `task` runs once more. */
   runTask<Result>(task: (database: SqlDatabase) => Promise<Result>): Promise<Result>;
   /** Erases the file. */
   deleteDatabase(): Promise<void>;
-  /** How often `deleteDatabase` has been called. It lets a writer detect that its data has been erased. */
+  /** How many times `deleteDatabase` has been called. It lets a writer detect that its data has been erased. */
   getDeletionCount(): number;
 }
 
@@ -46,7 +46,7 @@ export function createSerialSqlite(driver: SqliteDriver): SqliteService {
       // Opening first guarantees that there is a file to delete.
       await (await getDatabase()).closeAsync();
     } catch {
-      // A file that cannot be opened or closed is deleted all the same.
+      // A file that cannot be opened or closed is still deleted.
     }
     database = null;
     await driver.deleteFile();

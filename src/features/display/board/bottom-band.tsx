@@ -107,16 +107,15 @@ function NewsCarousel({ items, height }: { items: NewsItem[]; height: number }) 
   );
 }
 
-/** The staff's notice, which stays in view, above the rotating headlines. Either may be absent. */
-export function BottomBand({
-  notice,
-  newsItems,
-  rowHeight,
-}: {
+interface BottomBandProps {
   notice: string;
   newsItems: NewsItem[];
+  /** In canvas pixels. */
   rowHeight: number;
-}) {
+}
+
+/** The staff's notice, which stays in view, above the rotating headlines. Either may be absent. */
+export function BottomBand({ notice, newsItems, rowHeight }: BottomBandProps) {
   const { t } = useLocale();
   const { isNarrow } = useContentSize();
   const styles = useStyles();
