@@ -18,7 +18,7 @@ test("stores a value under Firebase Auth's key", () => {
   expect(secureStorage.getItem('firebase:authUser:key:[DEFAULT]')).toBe('user');
 });
 
-test('keeps a key apart from its encoded form', () => {
+test('distinguishes a key from its encoded form', () => {
   secureStorage.setItem('a:b', 'value');
 
   expect(secureStorage.getItem('a_3a_b')).toBeNull();

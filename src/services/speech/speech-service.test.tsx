@@ -106,7 +106,7 @@ test('speaks without a voice list that never arrives', async () => {
   expect(Speech.speak).toHaveBeenCalledTimes(1);
 });
 
-test('leaves the engine alone after an abort while the voice list loads', async () => {
+test('does not stop the engine after an abort while the voice list loads', async () => {
   Speech.getAvailableVoicesAsync.mockReturnValue(new Promise(() => {}));
   const speech = await startSpeech();
 
