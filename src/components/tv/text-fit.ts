@@ -6,11 +6,11 @@ const GLYPH_WIDTHS: [pattern: RegExp, widthEm: number][] = [
   [/[\p{Mn}\p{Cf}]/u, 0],
   [/[ .,:;'’!ijl()]/, 0.35],
   [/[Iftr/-]/, 0.46],
-  [/[MWmw]/, 0.9],
+  [/[MWmw]/, 0.91],
   [/[a-z]/, 0.61],
   [/[0-9BCEFJLPRSTZ]/, 0.67],
   [/[OQ]/, 0.77],
-  [/[A-Z]/, 0.73],
+  [/[A-Z]/, 0.74],
   [/[\u0590-\u06ff]/, 0.8],
   [/[\u0021-\u052f\u1100-\u11ff\u2e80-\u9fff]/, 1.05],
 ];

@@ -11,6 +11,9 @@ interface TvCondensedTextProps extends Omit<TvTextProps, 'style'> {
   children: string;
 }
 
+/** The text's box is wider than the estimate, so that pixel rounding never wraps the last character. */
+const BOX_WIDTH_RATIO = 1.1;
+
 /** One line that keeps its `size`, and is scaled horizontally if it is wider than `maxWidth`. */
 export function TvCondensedText({ maxWidth, ...props }: TvCondensedTextProps) {
   const { scale } = useTvCanvas();
@@ -19,7 +22,11 @@ export function TvCondensedText({ maxWidth, ...props }: TvCondensedTextProps) {
   // The text overflows both sides equally, and the transform scales it about its center.
   return (
     <View style={{ width: maxWidth * scale, alignItems: 'center' }}>
-      <TvText {...props} style={{ width: textWidth * scale, transform: [{ scaleX: maxWidth / textWidth }] }} />
+      <TvText
+        {...props}
+        isCentered
+        style={{ width: textWidth * BOX_WIDTH_RATIO * scale, transform: [{ scaleX: maxWidth / textWidth }] }}
+      />
     </View>
   );
 }
