@@ -41,7 +41,10 @@ export function TvLoadingState() {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.textSecondary} />
+      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
+      <TvText aria-hidden size={34} color="textSecondary" isCentered>
+        {t('common.loading')}
+      </TvText>
     </View>
   );
 }

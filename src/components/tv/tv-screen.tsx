@@ -44,6 +44,8 @@ const MAX_TITLE_SIZE = 46;
 /** Two lines of this size fit the header's height. */
 const MIN_TITLE_SIZE = 30;
 const TITLE_WIDTH_RATIO = 0.6;
+/** The width that a TV's header leaves beside the audio badge, the status and the clock. */
+const MAX_TITLE_WIDTH = 720;
 
 interface TvHeaderProps {
   title: string;
@@ -57,7 +59,7 @@ export function TvHeader({ title, onBack, children }: TvHeaderProps) {
   const { t } = useLocale();
   const styles = useStyles();
   const { scale } = useTvCanvas();
-  const titleWidth = useContentSize().width * TITLE_WIDTH_RATIO;
+  const titleWidth = Math.min(MAX_TITLE_WIDTH, useContentSize().width * TITLE_WIDTH_RATIO);
   const titleSize = Math.max(MIN_TITLE_SIZE, fitLineFontSize(title, titleWidth, MAX_TITLE_SIZE));
   return (
     <View style={styles.header}>

@@ -42,7 +42,7 @@ function Key({ label, text = label, icon, tone = 'plain', ...props }: KeyProps) 
       {icon ? (
         <TvIcon name={icon} size={36} color={foreground} />
       ) : (
-        <TvText size={text.length === 1 ? 36 : 28} weight="semibold" color={foreground} numberOfLines={1}>
+        <TvText size={text.length === 1 ? 36 : 26} weight="semibold" color={foreground} numberOfLines={1}>
           {text}
         </TvText>
       )}

@@ -42,7 +42,7 @@ export function TvTextField({ control, name, label, isMasked, isEditing, ...prop
 }
 
 const useStyles = createTvStyles({
-  field: { gap: 14 },
+  field: { gap: 18 },
   frame: { justifyContent: 'center', height: 92, backgroundColor: colors.surfaceRaised },
   content: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 28 },
   value: { flexShrink: 1 },

@@ -113,8 +113,8 @@ export function UnitPickerScreen() {
 }
 
 const useStyles = createTvStyles({
-  body: { flex: 1, flexDirection: 'row', gap: 96, marginTop: 28 },
-  side: { width: 660, justifyContent: 'center' },
+  body: { flex: 1, flexDirection: 'row', gap: 76, marginTop: 28 },
+  side: { width: 700, justifyContent: 'center' },
   introduction: { gap: 12, marginBottom: 16 },
   actions: { gap: 24, marginTop: 32 },
   list: { flexGrow: 1, gap: 18 },

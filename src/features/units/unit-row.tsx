@@ -29,7 +29,7 @@ export function UnitRow({ unit, isCurrent, hasPreferredFocus, onPress }: UnitRow
         <TvIcon name="business-outline" size={44} color="accent" />
       </View>
       <View style={styles.texts}>
-        <TvText size={40} weight="extrabold" numberOfLines={2}>
+        <TvText size={40} weight="extrabold">
           {unit.name}
         </TvText>
         {!!unit.city && (

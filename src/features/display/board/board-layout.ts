@@ -65,7 +65,7 @@ function getCardSize(totalSize: number, cardCount: number): number {
 }
 
 function getBandRowHeight({ isNarrow, bandRowCount }: BoardOptions): number {
-  if (isNarrow) return 168;
+  if (isNarrow) return 200;
   return bandRowCount > 1 ? 82 : 96;
 }
 
