@@ -13,7 +13,7 @@ async function advanceToFailureMinute(page, minutes) {
   await expect.poll(() => readRefreshFailureMs(page)).toBeGreaterThanOrEqual(targetMs);
 }
 
-test('a TV stays up for 59 minutes of failed refresh, shows Sign-in at 61, and returns by itself', async ({
+test('a TV stays signed in for 59 minutes of failed refresh, shows Sign-in at 61, and returns by itself', async ({
   organisation,
   openTv,
   faultProxy,

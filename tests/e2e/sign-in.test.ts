@@ -1,3 +1,4 @@
+import { warmFunctions } from '../../dev/emulators/start-emulators';
 import {
   createOrganisation,
   getField,
@@ -11,8 +12,12 @@ import { expect } from '../support/e2e-fixtures';
 import { test } from '../support/fault-proxy';
 import { createRemoteDriver } from '../support/remote-driver';
 import { createTestEmail, TEST_PASSWORD } from '../support/test-organisation';
+import { testPorts } from '../support/test-ports';
 
 const UNKNOWN_CREDENTIALS = { email: 'g@g.gg', password: 'gg' };
+
+// A cold start on a slow machine can exceed the app's request timeout.
+test.beforeAll(() => warmFunctions(testPorts, ['createOrganisation']));
 
 test('acceptance 1: signing in with no network shows "No connection – retry"', async ({ openTv, faultProxy }) => {
   faultProxy.setFault('refuse');

@@ -1,14 +1,23 @@
+import { warmFunctions } from '../../dev/emulators/start-emulators';
+import { test } from '../support/display-fixtures';
 import { openLiveDisplay } from '../support/display-page';
-import { expect, test } from '../support/e2e-fixtures';
+import { expect } from '../support/e2e-fixtures';
 import { callNewTicket } from '../support/queue-actions';
+import { seedCalls } from '../support/seed-display';
 import { getSpokenTexts, getUtterances } from '../support/speech-recorder';
 import { updateStoredDocument } from '../support/test-organisation';
+import { testPorts } from '../support/test-ports';
 import { decodeTones, installTestVoice, removeTestVoice, TEST_VOICE_ID } from '../support/test-voice';
 
 const NEURAL_DEADLINE_MS = 5_000;
 const NEURAL_SPEECH_URL = '**/neuralSpeech';
 const TICKET = { customer_name: 'Lee' };
 const SPEECH_TEXT = 'Lee, please go to Room 01';
+/** The clock jumps this far to pause, because `pauseAt` rejects a time that has passed. */
+const PAUSE_OFFSET_MS = 30_000;
+const CLOCK_STEP_MS = 50;
+/** For waiting on real audio or a real response: the page's timeouts then take at least five times as long. */
+const SLOW_CLOCK_STEP_MS = 10;
 
 /** Runs in the page. Records the neural requests, the real audio elements' playbacks and the WAV object URLs. */
 function installAudioRecorder() {
@@ -57,15 +66,30 @@ async function readBlobBase64(page, url) {
   return Buffer.from(bytes).toString('base64');
 }
 
+/** Opens a display with a paused clock, so that no timeout in the page depends on the machine's speed. */
 async function openNeuralDisplay({ organisation, openTv }, unitSettings = {}) {
   const neuralSettings = { tts_engine: 'neural', voice_id: TEST_VOICE_ID, overlay_seconds: 5, ...unitSettings };
   await updateStoredDocument('unitSettings', organisation.unit.id, neuralSettings);
-  const preparePage = (newPage) => newPage.addInitScript(installAudioRecorder);
-  const { page } = await openLiveDisplay(openTv, organisation, { preparePage });
+  const { page } = await openLiveDisplay(openTv, organisation, {
+    async preparePage(newPage) {
+      await newPage.addInitScript(installAudioRecorder);
+      await newPage.clock.install();
+    },
+  });
+  await page.clock.pauseAt(Date.now() + PAUSE_OFFSET_MS);
   return page;
 }
 
-/** Leaves each neural request unanswered, and returns the list that collects their routes. */
+/** Like `expect.poll`, and advances the page's clock by `stepMs` before each call of `getValue`. */
+function pollWithClock(page, getValue, stepMs = CLOCK_STEP_MS) {
+  async function advanceAndGetValue() {
+    await page.clock.runFor(stepMs);
+    return getValue();
+  }
+  return expect.poll(advanceAndGetValue, { intervals: [50], timeout: 120_000 });
+}
+
+/** Leaves each neural request pending, and returns the list that collects their routes. */
 async function holdNeuralRequests(page) {
   const routes = [];
   await page.route(NEURAL_SPEECH_URL, (route) => void routes.push(route));
@@ -78,18 +102,20 @@ async function getSpeechDelaysMs(page) {
   return (await getUtterances(page)).map((utterance, index) => utterance.startedAtMs - chimes[index].startedAtMs);
 }
 
-test.beforeAll(() => installTestVoice());
+test.beforeAll(async () => {
+  await installTestVoice();
+  await warmFunctions(testPorts, ['neuralSpeech']);
+});
 test.afterAll(() => removeTestVoice());
 
 test("plays the engine's audio for each repeat and keeps none of it", async ({ organisation, openTv }) => {
   const input = { text: SPEECH_TEXT, voice_id: TEST_VOICE_ID, language: 'en' };
-  // This also warms the function, whose cold start could miss the TV's deadline.
   const expectedAudio = await organisation.display.callFunction('neuralSpeech', input);
   const page = await openNeuralDisplay({ organisation, openTv }, { repeat: 2 });
 
   await callNewTicket(organisation, TICKET);
 
-  await expect.poll(async () => (await getRecording(page)).revokedUrls.length).toBe(2);
+  await pollWithClock(page, async () => (await getRecording(page)).revokedUrls.length, SLOW_CLOCK_STEP_MS).toBe(2);
   const { playbacks, revokedUrls } = await getRecording(page);
   const [chime, ...repeats] = playbacks;
   expect(playbacks).toMatchObject(
@@ -109,7 +135,7 @@ test('acceptance 8: the native voice speaks within 6 s when the neural engine ha
 
   await callNewTicket(organisation, TICKET);
 
-  await expect.poll(() => getSpokenTexts(page)).toEqual([SPEECH_TEXT]);
+  await pollWithClock(page, () => getSpokenTexts(page)).toEqual([SPEECH_TEXT]);
   const [utterance] = await getUtterances(page);
   const [requestTimeMs] = (await getRecording(page)).requestTimesMs;
   expect(utterance.startedAtMs - requestTimeMs).toBeLessThan(6_000);
@@ -121,8 +147,8 @@ test('a refusal falls back to the native voice', async ({ organisation, openTv }
 
   await callNewTicket(organisation, TICKET);
 
+  await pollWithClock(page, () => getSpokenTexts(page)).toEqual([SPEECH_TEXT]);
   expect((await (await response).json()).error.details.reason).toBe('voice_unavailable');
-  await expect.poll(() => getSpokenTexts(page)).toEqual([SPEECH_TEXT]);
 });
 
 test('corrupt audio falls back without waiting for a timeout', async ({ organisation, openTv }) => {
@@ -132,7 +158,7 @@ test('corrupt audio falls back without waiting for a timeout', async ({ organisa
 
   await callNewTicket(organisation, TICKET);
 
-  await expect.poll(() => getSpokenTexts(page)).toEqual([SPEECH_TEXT]);
+  await pollWithClock(page, () => getSpokenTexts(page)).toEqual([SPEECH_TEXT]);
   expect((await getRecording(page)).revokedUrls).toHaveLength(1);
 });
 
@@ -142,11 +168,12 @@ test('audio that arrives after the fallback is never played', async ({ organisat
   const page = await openNeuralDisplay({ organisation, openTv }, { repeat: 3 });
   const routes = await holdNeuralRequests(page);
   await callNewTicket(organisation, TICKET);
-  await expect.poll(() => getSpokenTexts(page), { intervals: [100] }).toContain(SPEECH_TEXT);
+  await pollWithClock(page, () => getPlaybackKinds(page), SLOW_CLOCK_STEP_MS).toEqual(['chime']);
+  await pollWithClock(page, () => getSpokenTexts(page)).toContain(SPEECH_TEXT);
 
   await routes[0].fulfill({ json: { result } });
 
-  await expect(page.getByTestId('call-overlay')).toBeHidden();
+  await pollWithClock(page, () => page.getByTestId('call-overlay').isHidden()).toBe(true);
   expect(await getPlaybackKinds(page)).toEqual(['chime']);
   expect(await getSpokenTexts(page)).toHaveLength(3);
 });
@@ -155,9 +182,9 @@ test('calls queued behind a hung engine do not each wait 5 s', async ({ organisa
   const page = await openNeuralDisplay({ organisation, openTv });
   await holdNeuralRequests(page);
 
-  for (const name of ['Ana', 'Ben', 'Cleo']) await callNewTicket(organisation, { customer_name: name });
+  await seedCalls(organisation, [{ sequence: 1 }, { sequence: 2 }, { sequence: 3 }]);
 
-  await expect.poll(() => getSpokenTexts(page)).toHaveLength(3);
+  await pollWithClock(page, () => getSpokenTexts(page)).toHaveLength(3);
   const [, , lastDelayMs] = await getSpeechDelaysMs(page);
   expect(lastDelayMs).toBeLessThan(NEURAL_DEADLINE_MS - 1_000);
 });
