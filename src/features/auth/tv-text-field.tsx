@@ -19,7 +19,7 @@ interface TvTextFieldProps {
   onPress: () => void;
 }
 
-/** Shows a form value and opens the on-screen keyboard. It is no TextInput, which would capture the D-pad. */
+/** Shows a form value and opens the on-screen keyboard. It is not a TextInput, which would capture the D-pad. */
 export function TvTextField({ control, name, label, isMasked, isEditing, ...props }: TvTextFieldProps) {
   const styles = useStyles();
   const value = useWatch({ control, name });
@@ -42,7 +42,7 @@ export function TvTextField({ control, name, label, isMasked, isEditing, ...prop
 }
 
 const useStyles = createTvStyles({
-  field: { gap: 14 },
+  field: { gap: 18 },
   frame: { justifyContent: 'center', height: 92, backgroundColor: colors.surfaceRaised },
   content: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: 28 },
   value: { flexShrink: 1 },
