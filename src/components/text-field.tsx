@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { useLocale } from '@/i18n';
+import { useLocale, type Locale } from '@/i18n';
 import { colors, fontFamilies, radii, spacing } from '@/theme';
 
 import { AppText } from './app-text';
@@ -10,6 +10,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** Keeps the label for screen readers only. */
   isLabelHidden?: boolean;
+  /** The direction of the typed text. The default is that of the app's language. */
+  direction?: Locale['direction'];
   hint?: string;
   errorMessage?: string;
   startAccessory?: ReactNode;
@@ -18,10 +20,20 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, isLabelHidden, hint, errorMessage, startAccessory, endAccessory, onFocus, onBlur, ...inputProps } =
-    props;
+  const locale = useLocale();
+  const {
+    label,
+    isLabelHidden,
+    direction = locale.direction,
+    hint,
+    errorMessage,
+    startAccessory,
+    endAccessory,
+    onFocus,
+    onBlur,
+    ...inputProps
+  } = props;
   const [isFocused, setIsFocused] = useState(false);
-  const { direction } = useLocale();
   return (
     <View style={styles.field}>
       {!isLabelHidden && <AppText variant="caption">{label}</AppText>}

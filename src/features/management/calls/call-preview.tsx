@@ -14,6 +14,8 @@ import { isolateText, useLocale } from '@/i18n';
 import { useServices } from '@/services/services-context';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
+import { getDirectionMark } from './direction-mark';
+
 /** The preview uses the privacy and volume of a TV whose own settings are untouched. */
 const DEFAULT_DEVICE_CONFIG = deviceConfigSchema.parse({});
 
@@ -54,7 +56,7 @@ export function CallPreview({ settings }: { settings: UnitSettings }) {
         <View style={styles.texts}>
           <AppText variant="caption">{t('management.preview.title')}</AppText>
           {isTemplateValid ? (
-            <AppText weight="semibold">{`“${isolateText(speechText)}”`}</AppText>
+            <AppText weight="semibold">{`“${isolateText(getDirectionMark(language) + speechText)}”`}</AppText>
           ) : (
             <AppText color="textSecondary">{t('management.preview.invalid')}</AppText>
           )}

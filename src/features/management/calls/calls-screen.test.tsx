@@ -56,6 +56,31 @@ describe('the template editor', () => {
     expect(screen.getByLabelText('Spoken phrase')).toHaveDisplayValue('{name}, por favor diríjase a {room}');
   });
 
+  describe('in Arabic', () => {
+    async function renderArabicCalls() {
+      const services = await renderCalls();
+      await act(async () => services.database.saveDocument('unitSettings', { id: UNIT_ID, language: 'ar' }));
+      return services;
+    }
+
+    test('lays out a phrase that starts with {name} right to left', async () => {
+      await renderArabicCalls();
+
+      await changeText('Spoken phrase', '{name} إلى {room}');
+
+      expect(screen.getByLabelText('Spoken phrase')).toHaveDisplayValue('\u200f{name} إلى {room}');
+    });
+
+    test('saves the phrase without the direction mark', async () => {
+      const services = await renderArabicCalls();
+      await changeText('Spoken phrase', '\u200f{name} إلى {room}');
+
+      await pressControl('button', 'Save');
+
+      expect(getCallInputs(services, 'saveUnitSettings')).toMatchObject([{ phrase_template: '{name} إلى {room}' }]);
+    });
+  });
+
   test('follows a remote change without losing an edit', async () => {
     const { database } = await renderCalls();
     await changeText('Spoken phrase', '{code} {room}');

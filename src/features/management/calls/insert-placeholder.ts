@@ -3,10 +3,12 @@ export interface TextSelection {
   end: number;
 }
 
-/** Replaces `selection` with `placeholder`, set off from neighbouring words by spaces. */
+/** Replaces `selection` with `placeholder`, separated from adjacent words by spaces. */
 export function insertPlaceholder(template: string, placeholder: string, selection: TextSelection) {
-  const before = template.slice(0, selection.start);
-  const after = template.slice(selection.end);
-  const head = before + (/[^\s(]$/.test(before) ? ' ' : '') + placeholder;
-  return { template: head + (/^[\p{L}\p{N}{]/u.test(after) ? ' ' : '') + after, caretIndex: head.length };
+  const prefix = template.slice(0, selection.start);
+  const suffix = template.slice(selection.end);
+  const leadingSpace = /[^\s(\p{Cf}]$/u.test(prefix) ? ' ' : '';
+  const trailingSpace = /^[\p{L}\p{N}{]/u.test(suffix) ? ' ' : '';
+  const textBeforeCaret = prefix + leadingSpace + placeholder;
+  return { template: textBeforeCaret + trailingSpace + suffix, caretIndex: textBeforeCaret.length };
 }

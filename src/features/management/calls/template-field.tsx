@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Chip } from '@/components/chip';
 import { FormTextField } from '@/components/form-text-field';
+import { getTextDirection } from '@/domain/languages';
 import { DEFAULT_TEMPLATES, MAX_TEMPLATE_LENGTH, normalizeTemplate, PLACEHOLDERS } from '@/domain/phrase-template';
 import { useLocale } from '@/i18n';
 import { spacing } from '@/theme';
 
 import type { EditorForm } from '../shared/use-editor-form';
 import type { CallSettings } from './call-settings';
+import { getDirectionMark, removeDirectionMarks } from './direction-mark';
 import { insertPlaceholder, type TextSelection } from './insert-placeholder';
 
 export function TemplateField({ editor: { form, values, setField } }: { editor: EditorForm<CallSettings> }) {
@@ -17,12 +19,16 @@ export function TemplateField({ editor: { form, values, setField } }: { editor: 
   const selectionRef = useRef<TextSelection | null>(null);
   const template = values.phrase_template;
   const savedLength = normalizeTemplate(template).length;
+  const directionMark = getDirectionMark(values.language);
+  const inputText = directionMark + template;
+
+  const changeTemplate = (text: string) => setField('phrase_template', removeDirectionMarks(text));
 
   function addPlaceholder(placeholder: string): void {
-    const selection = selectionRef.current ?? { start: template.length, end: template.length };
-    const result = insertPlaceholder(template, placeholder, selection);
+    const selection = selectionRef.current ?? { start: inputText.length, end: inputText.length };
+    const result = insertPlaceholder(inputText, placeholder, selection);
     selectionRef.current = { start: result.caretIndex, end: result.caretIndex };
-    setField('phrase_template', result.template);
+    changeTemplate(result.template);
   }
 
   return (
@@ -41,8 +47,10 @@ export function TemplateField({ editor: { form, values, setField } }: { editor: 
         control={form.control}
         name="phrase_template"
         label={t('management.template.label')}
-        placeholder={DEFAULT_TEMPLATES[values.language]}
-        onChangeText={(text) => setField('phrase_template', text)}
+        direction={getTextDirection(values.language)}
+        value={template && inputText}
+        placeholder={directionMark + DEFAULT_TEMPLATES[values.language]}
+        onChangeText={changeTemplate}
         onSelectionChange={({ nativeEvent }) => {
           selectionRef.current = nativeEvent.selection;
         }}
