@@ -7,7 +7,7 @@ import { Button } from './button';
 import { DiscardSheet } from './discard-sheet';
 import { Sheet, type SheetProps } from './sheet';
 
-interface FormSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onClose'> {
+interface FormSheetProps extends Pick<SheetProps, 'title' | 'subtitle' | 'onShow' | 'onClose'> {
   submitLabel?: string;
   hasEdits: boolean;
   mutation: { isPending: boolean; error: unknown };

@@ -11,16 +11,25 @@ interface SelectRowProps<Value> {
   description?: string;
   options: Option<Value>[];
   value: Value;
+  disabled?: boolean;
   onChange: (value: Value) => void;
 }
 
 /** A row that shows the selected option and opens an `OptionSheet`. */
-export function SelectRow<Value>({ title, icon, description, options, value, onChange }: SelectRowProps<Value>) {
+export function SelectRow<Value>({
+  title,
+  icon,
+  description,
+  options,
+  value,
+  disabled,
+  onChange,
+}: SelectRowProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
   return (
     <>
-      <ListRow title={title} icon={icon} value={selectedLabel} onPress={() => setIsOpen(true)} />
+      <ListRow title={title} icon={icon} value={selectedLabel} disabled={disabled} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <OptionSheet
           title={title}

@@ -16,6 +16,8 @@ export interface SheetProps {
   subtitle?: string;
   /** Called by the close button, the backdrop, Android Back and Escape. */
   onClose: () => void;
+  /** Focus a field here if this sheet replaces another, whose closing would take the focus back from `autoFocus`. */
+  onShow?: () => void;
   /** Pass false for content that scrolls by itself, such as a FlatList. The sheet then takes its full height. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -33,7 +35,7 @@ const OPENING_ANIMATION = {
  * iOS presents one Modal at a time per parent, so render a second sheet in place of the first, or inside it if the
  * second always closes by itself: when nested Modals unmount together, the outer one can stay presented.
  */
-export function Sheet({ title, subtitle, onClose, isScrollable = true, children }: SheetProps) {
+export function Sheet({ title, subtitle, onClose, onShow, isScrollable = true, children }: SheetProps) {
   const { t, language } = useLocale();
   const insets = useSafeAreaInsets();
   const isCentered = useWindowClass() !== 'phone';
@@ -44,6 +46,7 @@ export function Sheet({ title, subtitle, onClose, isScrollable = true, children 
       navigationBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <LocaleProvider language={language}>

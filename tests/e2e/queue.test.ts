@@ -86,6 +86,16 @@ test('a retry after a lost response makes no second call', async ({ organisation
   expect((await readQueue(organisation)).events).toMatchObject([{ ticket_code: 'S1' }]);
 });
 
+test('"Edit ticket" focuses the name field', async ({ organisation, openPhone }) => {
+  await seedTicket(organisation, 'waiting', { code: 'W1' });
+  const phone = await openPhone({ user: organisation.operator });
+  await pressButton(phone, /^W1,/);
+
+  await pressButton(phone, /^Edit ticket/);
+
+  await expect(phone.getByLabel('Customer name')).toBeFocused();
+});
+
 test('a tablet shows the waiting list beside the current ticket', async ({ organisation, openPhone }) => {
   await seedTicket(organisation, 'called', { code: 'C1' });
   await seedTicket(organisation, 'waiting', { code: 'W1' });

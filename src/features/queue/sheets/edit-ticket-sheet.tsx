@@ -28,7 +28,7 @@ export function EditTicketSheet({ ticket, view, onClose }: { ticket: Ticket; vie
     needs_assistance: ticket.needs_assistance,
     service_point_id: ticket.service_point_id,
   };
-  const { control, handleSubmit, formState } = useSchemaForm(ticketFormSchema, initialValues);
+  const { control, handleSubmit, formState, setFocus } = useSchemaForm(ticketFormSchema, initialValues);
 
   function handleSuccess(): void {
     onClose();
@@ -46,11 +46,17 @@ export function EditTicketSheet({ ticket, view, onClose }: { ticket: Ticket; vie
       title={t('queue.form.editTitle', { code: ticket.code })}
       hasEdits={formState.isDirty}
       mutation={updateTicket}
+      onShow={() => setFocus('customer_name')}
       onSubmit={submitForm}
       onClose={onClose}
     >
       <CustomerNameField control={control} onSubmit={submitForm} />
-      <TicketOptionFields control={control} view={view} isWaiting={ticket.status === 'waiting'} />
+      <TicketOptionFields
+        control={control}
+        view={view}
+        isWaiting={ticket.status === 'waiting'}
+        isSaving={updateTicket.isPending}
+      />
     </FormSheet>
   );
 }

@@ -69,8 +69,8 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
   const { t } = useLocale();
   const createTicket = useQueueAction('createTicket');
   const automaticCode = useAutomaticCode(view);
-  const { control, handleSubmit, formState, setError, reset } = useSchemaForm(ticketFormSchema, EMPTY_VALUES);
-  const [added, setAdded] = useState<{ code: string; customerName: string } | null>(null);
+  const { control, handleSubmit, formState, setError, setFocus, reset } = useSchemaForm(ticketFormSchema, EMPTY_VALUES);
+  const [addedTicket, setAddedTicket] = useState<{ code: string; customerName: string } | null>(null);
   const isCodeError = (error: unknown) => getErrorReason(error) === 'duplicate_code';
 
   const submitForm = handleSubmit((values) =>
@@ -78,7 +78,7 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
       { ...values, unit_id: view.unit.id },
       {
         onSuccess({ code }) {
-          setAdded({ code, customerName: values.customer_name });
+          setAddedTicket({ code, customerName: values.customer_name });
           reset();
         },
         onError(error) {
@@ -88,11 +88,11 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
     ),
   );
 
-  if (added) {
+  if (addedTicket) {
     return (
       <Sheet title={t('queue.form.addedTitle')} onClose={onClose}>
-        <AddedTicket {...added} />
-        <Button label={t('queue.form.addAnother')} variant="outline" icon="add" onPress={() => setAdded(null)} />
+        <AddedTicket {...addedTicket} />
+        <Button label={t('queue.form.addAnother')} variant="outline" icon="add" onPress={() => setAddedTicket(null)} />
         {/* It replaces the submit button, so a double tap would close the sheet before the code is read. */}
         <Button label={t('common.done')} disabled={createTicket.isPending} onPress={onClose} />
       </Sheet>
@@ -104,6 +104,7 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
       submitLabel={t('queue.form.add')}
       hasEdits={formState.isDirty}
       mutation={{ ...createTicket, error: isCodeError(createTicket.error) ? null : createTicket.error }}
+      onShow={() => setFocus('customer_name')}
       onSubmit={submitForm}
       onClose={onClose}
     >
@@ -119,7 +120,7 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      <TicketOptionFields control={control} view={view} isWaiting />
+      <TicketOptionFields control={control} view={view} isWaiting isSaving={createTicket.isPending} />
     </FormSheet>
   );
 }

@@ -97,6 +97,14 @@ describe('a new ticket', () => {
     expect(secondInput).toMatchObject({ customer_name: 'Lucía', request_id: firstInput.request_id });
   });
 
+  test('disables the room picker while the request is pending', async () => {
+    await openNewTicketSheet({ handlers: { createTicket: () => new Promise(() => {}) } });
+
+    await pressControl('Add to queue');
+
+    expect(screen.getByRole('button', { name: /Any room/ })).toBeDisabled();
+  });
+
   test('asks before discarding a typed name', async () => {
     await openNewTicketSheet();
     await typeText(NAME_LABEL, 'Lucía');

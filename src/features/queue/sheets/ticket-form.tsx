@@ -30,7 +30,6 @@ export function CustomerNameField({ control, onSubmit }: { control: TicketFormCo
       control={control}
       name="customer_name"
       label={t('queue.form.name')}
-      autoFocus
       autoCapitalize="words"
       autoComplete="off"
       autoCorrect={false}
@@ -45,9 +44,11 @@ interface TicketOptionFieldsProps {
   view: QueueView;
   /** Priority and assignment apply only to a waiting ticket. */
   isWaiting: boolean;
+  /** Disables the room picker: a save that unmounts its Modal together with the form's would freeze iOS. */
+  isSaving: boolean;
 }
 
-export function TicketOptionFields({ control, view, isWaiting }: TicketOptionFieldsProps) {
+export function TicketOptionFields({ control, view, isWaiting, isSaving }: TicketOptionFieldsProps) {
   const { t } = useLocale();
   const { field: priority } = useController({ control, name: 'is_priority' });
   const { field: assignment } = useController({ control, name: 'service_point_id' });
@@ -76,6 +77,7 @@ export function TicketOptionFields({ control, view, isWaiting }: TicketOptionFie
               description={t('queue.form.roomHint')}
               options={[...buildAssignmentOptions(view, t), ...inactiveOptions]}
               value={assignment.value}
+              disabled={isSaving}
               onChange={assignment.onChange}
             />
           )}
