@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, spacing } from '@/theme';
 
@@ -38,6 +38,11 @@ export function ListGroup({ children }: { children: ReactNode }) {
       ))}
     </View>
   );
+}
+
+/** Returns the style that draws the row at `index` of a FlatList as part of one `ListGroup` card. */
+export function getGroupRowStyle(index: number, rowCount: number): StyleProp<ViewStyle> {
+  return [styles.groupRow, index === 0 && styles.firstGroupRow, index === rowCount - 1 && styles.lastGroupRow];
 }
 
 export interface ListRowProps {
@@ -105,6 +110,9 @@ const styles = StyleSheet.create({
   divider: { height: 1, backgroundColor: colors.border },
   section: { gap: spacing.md },
   group: { borderRadius: radii.card, backgroundColor: colors.surface },
+  groupRow: { backgroundColor: colors.surface },
+  firstGroupRow: { borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
+  lastGroupRow: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

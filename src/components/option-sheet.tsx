@@ -27,30 +27,39 @@ export function OptionRow<Value>({ option, isSelected, onPress }: OptionRowProps
   );
 }
 
-interface OptionSheetProps<Value> extends Pick<SheetProps, 'title' | 'subtitle' | 'onClose'> {
+interface OptionListProps<Value> {
   options: Option<Value>[];
   value: Value | undefined;
   onSelect: (value: Value) => void;
 }
 
+export function OptionList<Value>({ options, value, onSelect }: OptionListProps<Value>) {
+  return (
+    <ListGroup>
+      {options.map((option) => (
+        <OptionRow
+          key={String(option.value)}
+          option={option}
+          isSelected={option.value === value}
+          onPress={() => onSelect(option.value)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+type OptionSheetProps<Value> = OptionListProps<Value> & Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>;
+
 /** A single choice. Pressing an option closes the sheet and then selects the option. */
 export function OptionSheet<Value>({ options, value, onSelect, ...props }: OptionSheetProps<Value>) {
+  function selectOption(selectedValue: Value): void {
+    props.onClose();
+    onSelect(selectedValue);
+  }
   return (
     <Sheet {...props}>
       <SheetRows>
-        <ListGroup>
-          {options.map((option) => (
-            <OptionRow
-              key={String(option.value)}
-              option={option}
-              isSelected={option.value === value}
-              onPress={() => {
-                props.onClose();
-                onSelect(option.value);
-              }}
-            />
-          ))}
-        </ListGroup>
+        <OptionList options={options} value={value} onSelect={selectOption} />
       </SheetRows>
     </Sheet>
   );

@@ -10,7 +10,7 @@ import { Banner, type BannerProps } from './banner';
 type Toast = Pick<BannerProps, 'tone' | 'message'>;
 
 const SUCCESS_DURATION_MS = 2_500;
-const PROBLEM_DURATION_MS = 6_000;
+const ERROR_DURATION_MS = 6_000;
 
 const ToastContext = createContext<(toast: Toast) => void>(() => {});
 
@@ -26,10 +26,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      () => setToast(null),
-      toast.tone === 'success' ? SUCCESS_DURATION_MS : PROBLEM_DURATION_MS,
-    );
+    const timer = setTimeout(() => setToast(null), toast.tone === 'success' ? SUCCESS_DURATION_MS : ERROR_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

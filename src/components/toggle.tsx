@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { colors, radii } from '@/theme';
 
-/** The picture of a switch. Its row is the control, because React Native's Switch does not exist on tvOS. */
+/** A non-interactive switch. Its row is the control, because React Native's Switch does not exist on tvOS. */
 export function Toggle({ isOn, height }: { isOn: boolean; height: number }) {
   return (
     <View

@@ -32,7 +32,7 @@ export function CredentialFields({ form, isNewPassword, onSubmit }: CredentialFi
         name="email"
         label={t('auth.email')}
         {...EMAIL_INPUT_PROPS}
-        returnKeyType="next"
+        enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
@@ -45,7 +45,7 @@ export function CredentialFields({ form, isNewPassword, onSubmit }: CredentialFi
         autoCapitalize="none"
         autoCorrect={false}
         secureTextEntry={!isPasswordVisible}
-        returnKeyType="go"
+        enterKeyHint="go"
         onSubmitEditing={onSubmit}
         endAccessory={
           <IconButton

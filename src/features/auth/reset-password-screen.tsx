@@ -41,7 +41,7 @@ export function ResetPasswordScreen({ initialEmail }: { initialEmail: string }) 
             label={t('auth.email')}
             {...EMAIL_INPUT_PROPS}
             autoFocus
-            returnKeyType="send"
+            enterKeyHint="send"
             onSubmitEditing={submitForm}
           />
           <ErrorBanner error={sendLink.error} />

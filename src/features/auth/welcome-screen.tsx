@@ -77,7 +77,7 @@ function OrganisationForm() {
         label={t('auth.organisation.name')}
         autoCapitalize="words"
         autoComplete="organization"
-        returnKeyType="go"
+        enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
       <ErrorBanner error={createOrganisation.error} />

@@ -54,8 +54,8 @@ export function DayTicketList({ unit, dayStartMs, searchText }: DayTicketListPro
             ticket={item}
             servicePointLabel={findServicePoint(item)?.label}
             timezone={unit.timezone}
-            isFirst={index === 0}
-            isLast={index === listedTickets.length - 1}
+            index={index}
+            rowCount={listedTickets.length}
             onSelect={setSelectedTicketId}
           />
         )}

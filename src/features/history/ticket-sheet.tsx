@@ -6,7 +6,7 @@ import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { ErrorState, LoadingState } from '@/components/state-views';
-import { useToast } from '@/components/toast';
+import { useCloseWithToast } from '@/components/use-close-with-toast';
 import type { ServicePoint, Ticket } from '@/domain/documents';
 import { useQueueAction } from '@/features/queue/use-queue-action';
 import { useLocale } from '@/i18n';
@@ -27,7 +27,7 @@ interface TicketSheetProps {
 
 function BringBackActions({ ticket, servicePoint, onClose }: Omit<TicketSheetProps, 'timezone'>) {
   const { t } = useLocale();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast(onClose);
   const requeue = useQueueAction('requeueTicket');
   const [requestedServicePointId, setRequestedServicePointId] = useState<string | null>(null);
 
@@ -36,10 +36,7 @@ function BringBackActions({ ticket, servicePoint, onClose }: Omit<TicketSheetPro
     requeue.runAction(
       { unit_id: ticket.unit_id, ticket_id: ticket.id, service_point_id: servicePointId },
       {
-        onSuccess({ code }) {
-          onClose();
-          showToast({ tone: 'success', message: t('history.broughtBack', { code }) });
-        },
+        onSuccess: ({ code }) => closeWithToast(t('history.broughtBack', { code })),
       },
     );
   }

@@ -67,7 +67,7 @@ function PairTvForm({ initialCode, units, initialUnitId, onPaired }: PairTvFormP
         autoComplete="off"
         autoCorrect={false}
         autoFocus={!initialCode}
-        returnKeyType="next"
+        enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('name')}
       />
@@ -77,7 +77,7 @@ function PairTvForm({ initialCode, units, initialUnitId, onPaired }: PairTvFormP
         label={t('pairing.form.name')}
         hint={t('pairing.form.nameHint')}
         selectTextOnFocus
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
       <ListGroup>

@@ -11,7 +11,8 @@ import { useLocale, type Translate } from '@/i18n';
 import { colors, radii, spacing } from '@/theme';
 import { formatMinutesAndSeconds } from '@/time-format';
 
-import { findServicePoint, formatServicePoint, formatWaitMinutes, type QueueView } from './queue-view';
+import { formatWaitMinutes } from './format-wait-minutes';
+import { findServicePoint, formatServicePoint, type QueueView } from './queue-view';
 import type { TicketActions } from './use-ticket-actions';
 
 /** A longer code is set in a smaller size above the name, so that it fits a narrow phone. */

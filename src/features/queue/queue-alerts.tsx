@@ -6,7 +6,7 @@ import { useStaffUser } from '@/features/auth/use-session';
 import { useLocale } from '@/i18n';
 
 import { DisplayWarning } from './display-warning';
-import type { QueueView } from './queue-view';
+import { hasActiveServicePoint, type QueueView } from './queue-view';
 import type { OpenSheet } from './sheets/queue-sheet';
 
 interface QueueAlertsProps {
@@ -22,7 +22,7 @@ export function QueueAlerts({ view, nowMs, onOpenSheet }: QueueAlertsProps) {
   const staleCount = view.waitingTickets.filter((ticket) => ticket.created_at < startOfDayMs).length;
   return (
     <>
-      {!view.servicePoints.some(({ active }) => active) && (
+      {!hasActiveServicePoint(view) && (
         <Banner
           tone="warning"
           message={t(isAdmin ? 'queue.room.noneAdmin' : 'queue.room.noneOperator')}

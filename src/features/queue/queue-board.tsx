@@ -1,49 +1,23 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type FlatList } from 'react-native';
 
-import { Button } from '@/components/button';
 import { EmptyState } from '@/components/state-views';
 import { useWindowClass } from '@/components/use-window-class';
 import type { Ticket } from '@/domain/documents';
-import { findNextTicket } from '@/domain/ticket-rules';
 import { searchTickets } from '@/domain/ticket-search';
 import { useServerNow } from '@/features/connection/server-clock';
 import { useLocale } from '@/i18n';
 import { colors, radii, spacing } from '@/theme';
 
+import { ActionBar } from './action-bar';
 import { CurrentTicketCard } from './current-ticket-card';
 import { QueueAlerts } from './queue-alerts';
 import { isOwnTicket, type QueueView } from './queue-view';
 import { QueueSheet, type OpenSheet } from './sheets/queue-sheet';
 import { OtherRoomsList, WaitingList } from './ticket-lists';
-import { useTicketActions, type TicketActions } from './use-ticket-actions';
+import { useTicketActions } from './use-ticket-actions';
 
 const CLOCK_INTERVAL_MS = 15_000;
-
-function ActionBar({ view, actions }: { view: QueueView; actions: TicketActions }) {
-  const { t } = useLocale();
-  const nextTicket = view.servicePoint && findNextTicket(view.waitingTickets, view.servicePoint.id);
-  const needsServicePoint = !view.servicePoint && view.servicePoints.some(({ active }) => active);
-  const callLabel = nextTicket ? t('queue.bar.callNextCode', { code: nextTicket.code }) : t('queue.bar.callNext');
-  return (
-    <View style={styles.actionBar}>
-      <Button
-        label={t('queue.bar.ticket')}
-        variant="outline"
-        icon="add"
-        onPress={() => actions.openSheet({ type: 'newTicket' })}
-      />
-      <Button
-        label={needsServicePoint ? t('queue.room.choose') : callLabel}
-        icon="megaphone"
-        disabled={!nextTicket && !needsServicePoint}
-        isBusy={actions.isCallingNext}
-        style={styles.fill}
-        onPress={actions.callNextTicket}
-      />
-    </View>
-  );
-}
 
 /** One scrolling column on a phone. On a wider window the current tickets and the waiting list are two panes. */
 export function QueueBoard({ view }: { view: QueueView }) {
@@ -53,14 +27,14 @@ export function QueueBoard({ view }: { view: QueueView }) {
   const listRef = useRef<FlatList<Ticket>>(null);
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   // Null while the search field is closed.
-  const [searchQuery, setSearchQuery] = useState<string | null>(null);
+  const [searchText, setSearchText] = useState<string | null>(null);
 
-  function changeSearchQuery(query: string | null): void {
-    setSearchQuery(query);
+  function changeSearchText(text: string | null): void {
+    setSearchText(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
   // A call closes the search and scrolls to the top, where the called ticket's card is.
-  const actions = useTicketActions(view, setOpenSheet, () => changeSearchQuery(null));
+  const actions = useTicketActions(view, setOpenSheet, () => changeSearchText(null));
 
   // A late response closes only the sheet that sent the request, not one that was opened since.
   const closeSheet = () => setOpenSheet((current) => (current === openSheet ? null : current));
@@ -76,7 +50,7 @@ export function QueueBoard({ view }: { view: QueueView }) {
       ))}
     </>
   );
-  const waitingListProps = { ...listProps, listRef, searchQuery, onSearchQueryChange: changeSearchQuery };
+  const waitingListProps = { ...listProps, listRef, searchText, onSearchTextChange: changeSearchText };
 
   return (
     <>
@@ -84,8 +58,8 @@ export function QueueBoard({ view }: { view: QueueView }) {
         <>
           <WaitingList
             {...waitingListProps}
-            header={searchQuery === null && <View style={styles.stack}>{currentSection}</View>}
-            footer={<OtherRoomsList {...listProps} tickets={searchTickets(otherTickets, searchQuery ?? '')} />}
+            header={searchText === null && <View style={styles.stack}>{currentSection}</View>}
+            footer={<OtherRoomsList {...listProps} tickets={searchTickets(otherTickets, searchText ?? '')} />}
           />
           <ActionBar view={view} actions={actions} />
         </>
@@ -123,5 +97,4 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: spacing.xl },
   waitingPane: { paddingBottom: spacing.md },
   idleCard: { borderRadius: radii.card, backgroundColor: colors.surface },
-  actionBar: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
 });

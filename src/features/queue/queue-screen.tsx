@@ -45,31 +45,34 @@ function HeaderControls({ unit }: { unit: Unit }) {
 }
 
 function compareCallOrder(first: Ticket, second: Ticket): number {
-  // Newest first, by the first call, so that a recall does not move a card away from the operator's finger.
+  // Newest first, by the first call, so that a recall does not reorder the cards.
   return (second.called_at ?? 0) - (first.called_at ?? 0);
 }
 
 function QueueContent({ unit }: { unit: Unit }) {
   const scope = { orgId: unit.org_id, unitId: unit.id };
-  const waiting = useLiveQuery(buildWaitingTicketsQuery(scope));
-  const current = useLiveQuery(buildCurrentTicketsQuery(scope));
-  const settings = useLiveDocument('unitSettings', unit.id);
+  const waitingListener = useLiveQuery(buildWaitingTicketsQuery(scope));
+  const currentListener = useLiveQuery(buildCurrentTicketsQuery(scope));
+  const settingsListener = useLiveDocument('unitSettings', unit.id);
   const { servicePoints, servicePoint, ...servicePointListener } = useStaffServicePoint(unit);
 
   // A listener that has failed sends no more changes, so its last data is not shown as if it were live.
-  const failedListeners = [waiting, current, settings, servicePointListener].filter(({ error }) => error);
+  const failedListeners = [waitingListener, currentListener, settingsListener, servicePointListener].filter(
+    ({ error }) => error,
+  );
   if (failedListeners[0]) {
     return (
       <ErrorState error={failedListeners[0].error} onRetry={() => failedListeners.forEach(({ retry }) => retry())} />
     );
   }
-  if (!waiting.data || !current.data || !settings.data || !servicePoints) return <LoadingState />;
+  if (!waitingListener.data || !currentListener.data || !settingsListener.data || !servicePoints)
+    return <LoadingState />;
 
   const view = {
     unit,
-    settings: settings.data,
-    waitingTickets: waiting.data,
-    currentTickets: [...current.data].sort(compareCallOrder),
+    settings: settingsListener.data,
+    waitingTickets: waitingListener.data,
+    currentTickets: [...currentListener.data].sort(compareCallOrder),
     servicePoints,
     servicePoint,
   };

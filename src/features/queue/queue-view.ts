@@ -19,6 +19,10 @@ export function findServicePoint(view: QueueView, ticket: Ticket): ServicePoint 
   return view.servicePoints.find(({ id }) => id === ticket.service_point_id);
 }
 
+export function hasActiveServicePoint(view: QueueView): boolean {
+  return view.servicePoints.some(({ active }) => active);
+}
+
 export function formatServicePoint(servicePoint: ServicePoint, t: Translate): string {
   return servicePoint.active ? servicePoint.label : t('queue.room.inactive', { room: servicePoint.label });
 }
@@ -32,10 +36,4 @@ export function isOwnTicket(view: QueueView, ticket: Ticket): boolean {
 export function buildAssignmentOptions(view: QueueView, t: Translate) {
   const options = view.servicePoints.filter(({ active }) => active).map(({ id, label }) => ({ value: id, label }));
   return [{ value: null, label: t('queue.anyRoom') }, ...options];
-}
-
-/** Formats as "24 min" or "2 h 5 min". */
-export function formatWaitMinutes(minutes: number, t: Translate): string {
-  if (minutes < 60) return t('common.minutes', { value: minutes });
-  return t('queue.duration.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }

@@ -17,10 +17,11 @@ interface FailedRequest {
 /**
  * Chooses the `request_id` of each request to the function `name`. A request that repeats one with no definite
  * answer reuses its id. For a repeatable function that ends after `RETRY_WINDOW_MS`, or once a later request has
- * succeeded: the operator has then moved on. `lastSuccess` is shared by all the trackers of the app.
+ * succeeded: an equal input is then a new request.
+ * `lastSuccess` is shared by all the trackers of the app.
  */
 export function createRequestIdTracker(name: CallableName, createUuid: () => string, lastSuccess: { timeMs: number }) {
-  let failed: FailedRequest | null = null;
+  let failedRequest: FailedRequest | null = null;
 
   function isRetryOf({ inputJson, failedAtMs }: FailedRequest, input: object): boolean {
     if (inputJson !== JSON.stringify(input)) return false;
@@ -30,15 +31,15 @@ export function createRequestIdTracker(name: CallableName, createUuid: () => str
 
   return {
     async sendRequest<Result>(input: object, send: (requestId: string) => Promise<Result>): Promise<Result> {
-      const requestId = failed && isRetryOf(failed, input) ? failed.requestId : createUuid();
-      failed = null;
+      const requestId = failedRequest && isRetryOf(failedRequest, input) ? failedRequest.requestId : createUuid();
+      failedRequest = null;
       try {
         const result = await send(requestId);
         lastSuccess.timeMs = Date.now();
         return result;
       } catch (error) {
         if (INDEFINITE_REASONS.includes(getErrorReason(error))) {
-          failed = { requestId, inputJson: JSON.stringify(input), failedAtMs: Date.now() };
+          failedRequest = { requestId, inputJson: JSON.stringify(input), failedAtMs: Date.now() };
         }
         throw error;
       }

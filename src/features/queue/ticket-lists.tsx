@@ -3,16 +3,17 @@ import { FlatList, StyleSheet, View, type StyleProp, type ViewStyle } from 'reac
 
 import { AppText } from '@/components/app-text';
 import { IconButton, LinkButton } from '@/components/button';
-import { Divider, ListGroup, Section } from '@/components/list';
+import { Divider, getGroupRowStyle, ListGroup, Section } from '@/components/list';
 import { SearchField } from '@/components/search-field';
 import { EmptyState } from '@/components/state-views';
 import type { Ticket } from '@/domain/documents';
 import { searchTickets } from '@/domain/ticket-search';
 import { getElapsedMinutes } from '@/domain/unit-time';
 import { useLocale } from '@/i18n';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-import { findServicePoint, formatWaitMinutes, type QueueView } from './queue-view';
+import { formatWaitMinutes } from './format-wait-minutes';
+import { findServicePoint, type QueueView } from './queue-view';
 import { TicketRow } from './ticket-row';
 import type { TicketActions } from './use-ticket-actions';
 
@@ -73,61 +74,55 @@ function WaitingHeading({ tickets, nowMs, onSearch }: { tickets: Ticket[]; nowMs
 interface WaitingListProps extends ListProps {
   listRef: Ref<FlatList<Ticket>>;
   /** Null while the search field is closed. */
-  searchQuery: string | null;
-  onSearchQueryChange: (query: string | null) => void;
+  searchText: string | null;
+  onSearchTextChange: (text: string | null) => void;
   header?: ReactNode;
   footer?: ReactNode;
 }
 
-export function WaitingList({ listRef, searchQuery, onSearchQueryChange, header, footer, ...props }: WaitingListProps) {
+export function WaitingList({ listRef, searchText, onSearchTextChange, header, footer, ...props }: WaitingListProps) {
   const { t } = useLocale();
   const { waitingTickets } = props.view;
-  const tickets = searchTickets(waitingTickets, searchQuery ?? '');
-  const emptyState = searchQuery ? (
+  const tickets = searchTickets(waitingTickets, searchText ?? '');
+  const emptyState = searchText ? (
     <EmptyState icon="search" title={t('queue.waiting.noMatchTitle')} message={t('queue.waiting.noMatchMessage')} />
   ) : (
     <EmptyState icon="people-outline" title={t('queue.waiting.emptyTitle')} message={t('queue.waiting.emptyMessage')} />
   );
   return (
     <>
-      {searchQuery !== null && (
+      {searchText !== null && (
         <View style={styles.searchBar}>
           <View style={styles.fill}>
             <SearchField
               autoFocus
               label={t('queue.waiting.search')}
-              value={searchQuery}
-              onChangeText={onSearchQueryChange}
+              value={searchText}
+              onChangeText={onSearchTextChange}
             />
           </View>
-          <LinkButton label={t('common.cancel')} onPress={() => onSearchQueryChange(null)} />
+          <LinkButton label={t('common.cancel')} onPress={() => onSearchTextChange(null)} />
         </View>
       )}
       <FlatList
         ref={listRef}
         data={tickets}
         // During a search, index keys let a keystroke update the mounted rows instead of replacing them.
-        keyExtractor={(ticket, index) => (searchQuery === null ? ticket.id : String(index))}
-        renderItem={({ item, index }) =>
-          renderRow(props, item, [
-            styles.row,
-            index === 0 && styles.firstRow,
-            index === tickets.length - 1 && styles.lastRow,
-          ])
-        }
+        keyExtractor={(ticket, index) => (searchText === null ? ticket.id : String(index))}
+        renderItem={({ item, index }) => renderRow(props, item, getGroupRowStyle(index, tickets.length))}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <>
             {header}
-            {searchQuery === null && waitingTickets.length > 0 && (
-              <WaitingHeading tickets={waitingTickets} nowMs={props.nowMs} onSearch={() => onSearchQueryChange('')} />
+            {searchText === null && waitingTickets.length > 0 && (
+              <WaitingHeading tickets={waitingTickets} nowMs={props.nowMs} onSearch={() => onSearchTextChange('')} />
             )}
           </>
         }
         ListEmptyComponent={emptyState}
         ListFooterComponent={<>{footer}</>}
         initialNumToRender={14}
-        windowSize={searchQuery === null ? 5 : 2}
+        windowSize={searchText === null ? 5 : 2}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -152,7 +147,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   searchBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.md },
-  row: { backgroundColor: colors.surface },
-  firstRow: { borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
-  lastRow: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
 });

@@ -2,13 +2,14 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 
 import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
-import { Touchable } from '@/components/touchable';
 import type { ServicePoint, Ticket } from '@/domain/documents';
 import { getElapsedMinutes } from '@/domain/unit-time';
 import { useLocale, type Translate } from '@/i18n';
 import { colors, spacing, type ColorName } from '@/theme';
 
-import { formatServicePoint, formatWaitMinutes } from './queue-view';
+import { formatWaitMinutes } from './format-wait-minutes';
+import { formatServicePoint } from './queue-view';
+import { MAX_ROW_LABEL_FONT_SCALE, TicketRowLayout } from './ticket-row-layout';
 
 interface Tag {
   icon: IconName;
@@ -27,6 +28,21 @@ function listTags(ticket: Ticket, servicePoint: ServicePoint | undefined, t: Tra
   return tags;
 }
 
+function TagList({ tags }: { tags: Tag[] }) {
+  return (
+    <View style={styles.tags}>
+      {tags.map(({ icon, label, color }) => (
+        <View key={icon} style={styles.tag}>
+          <Icon name={icon} size={13} color={color} />
+          <AppText variant="caption" color={color} style={styles.tagLabel}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 function formatRowStatus(ticket: Ticket, nowMs: number, t: Translate): string {
   if (ticket.status === 'waiting') return formatWaitMinutes(getElapsedMinutes(ticket.created_at, nowMs), t);
   return t(ticket.status === 'called' ? 'queue.status.called' : 'queue.status.in_service');
@@ -41,66 +57,34 @@ interface TicketRowProps {
   onPress: () => void;
 }
 
-export function TicketRow({ ticket, servicePoint, nowMs, isBusy, style, onPress }: TicketRowProps) {
+export function TicketRow({ ticket, servicePoint, nowMs, ...props }: TicketRowProps) {
   const { t } = useLocale();
-  const name = ticket.customer_name ?? t('common.noName');
   const tags = listTags(ticket, servicePoint, t);
   const statusText = formatRowStatus(ticket, nowMs, t);
   return (
-    <Touchable
-      aria-label={[ticket.code, name, ...tags.map(({ label }) => label), statusText].join(', ')}
-      aria-busy={isBusy}
-      style={[styles.row, style]}
-      onPress={onPress}
-    >
-      <View style={styles.identity}>
-        <AppText weight="extrabold" maxFontSizeMultiplier={1.3} style={styles.code}>
-          {ticket.code}
-        </AppText>
-        <View style={styles.details}>
-          <AppText color={ticket.customer_name ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
-            {name}
+    <TicketRowLayout
+      ticket={ticket}
+      accessibilityTexts={[...tags.map(({ label }) => label), statusText]}
+      details={tags.length > 0 && <TagList tags={tags} />}
+      accessory={
+        <View style={styles.accessory}>
+          <AppText variant="caption" maxFontSizeMultiplier={MAX_ROW_LABEL_FONT_SCALE}>
+            {statusText}
           </AppText>
-          {tags.length > 0 && (
-            <View style={styles.tags}>
-              {tags.map(({ icon, label, color }) => (
-                <View key={icon} style={styles.tag}>
-                  <Icon name={icon} size={13} color={color} />
-                  <AppText variant="caption" color={color} style={styles.tagLabel}>
-                    {label}
-                  </AppText>
-                </View>
-              ))}
-            </View>
+          {props.isBusy ? (
+            <ActivityIndicator color={colors.textSecondary} />
+          ) : (
+            <Icon name="ellipsis-vertical" size={18} color="textSecondary" />
           )}
         </View>
-      </View>
-      <AppText variant="caption" maxFontSizeMultiplier={1.3}>
-        {statusText}
-      </AppText>
-      {isBusy ? (
-        <ActivityIndicator color={colors.textSecondary} />
-      ) : (
-        <Icon name="ellipsis-vertical" size={18} color="textSecondary" />
-      )}
-    </Touchable>
+      }
+      {...props}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 52,
-    paddingVertical: spacing.sm,
-    paddingStart: spacing.lg,
-    paddingEnd: spacing.md,
-  },
-  // The details wrap below a code that would leave them too little width.
-  identity: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  code: { minWidth: 46 },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 110, alignItems: 'flex-start' },
+  accessory: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, maxWidth: '100%' },
   tag: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   tagLabel: { flexShrink: 1 },

@@ -13,7 +13,7 @@ export type TicketActions = ReturnType<typeof useTicketActions>;
 
 /**
  * The one-tap actions of the Queue tab, which report failures in a toast. All cards share them, so the second tap of
- * a double tap is also ignored when another ticket's card has moved under the finger.
+ * a double tap is also ignored when another ticket's card has moved to the same position.
  */
 export function useTicketActions(view: QueueView, openSheet: (sheet: OpenSheet) => void, onCalled: () => void) {
   const { t } = useLocale();

@@ -1,5 +1,5 @@
 import type { Report } from '@/domain/callables/reports';
-import { formatWaitMinutes } from '@/features/queue/queue-view';
+import { formatWaitMinutes } from '@/features/queue/format-wait-minutes';
 import type { Translate } from '@/i18n';
 
 const MIN_CHART_HOUR_COUNT = 8;

@@ -1,7 +1,7 @@
 import { memoizeByServices } from '@/services/services-context';
 import type { Unsubscribe } from '@/services/unsubscribe';
 
-/** Asks the user, and calls `leave` if they agree. */
+/** Calls `leave` if the user confirms. */
 type LeaveHandler = (leave: () => void) => void;
 
 /** Lets a screen with unsaved edits ask before a tab change, which removes no route and so emits no `beforeRemove`. */

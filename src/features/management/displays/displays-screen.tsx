@@ -5,12 +5,12 @@ import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { ListGroup, Section } from '@/components/list';
 import { EmptyState } from '@/components/state-views';
+import { useCloseWithToast } from '@/components/use-close-with-toast';
 import { useServerNow } from '@/features/connection/server-clock';
 import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
 
 import { ManageScreen, MissingDataScreen } from '../shared/manage-screen';
-import { useCloseWithToast } from '../shared/use-close-with-toast';
 import { combineLiveData, useOrganisationQuery } from '../shared/use-organisation-data';
 import { DisplayRow } from './display-row';
 import { listDisplays, type Display } from './list-displays';

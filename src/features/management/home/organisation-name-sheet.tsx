@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { FormSheet } from '@/components/form-sheet';
 import { FormTextField } from '@/components/form-text-field';
+import { useCloseWithToast } from '@/components/use-close-with-toast';
 import { organisationNameSchema } from '@/domain/callables/admin';
 import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
 
-import { useCloseWithToast } from '../shared/use-close-with-toast';
 import { useEditorForm } from '../shared/use-editor-form';
 
 const formSchema = z.object({ name: organisationNameSchema });

@@ -32,7 +32,7 @@ function listSetupSteps({ units, servicePoints, queueStates, displayCount }: Set
   ];
 }
 
-function StepRow({ step, number, isNext }: { step: SetupStep; number: number; isNext: boolean }) {
+function StepRow({ step, stepNumber, isNext }: { step: SetupStep; stepNumber: number; isNext: boolean }) {
   const { t } = useLocale();
   const title = t(`management.setup.${step.name}.title`);
   return (
@@ -47,7 +47,7 @@ function StepRow({ step, number, isNext }: { step: SetupStep; number: number; is
             color={isNext ? 'accent' : 'textSecondary'}
             maxFontSizeMultiplier={1.2}
           >
-            {number}
+            {stepNumber}
           </AppText>
         )}
       </View>
@@ -83,7 +83,7 @@ export function SetupChecklist(props: SetupChecklistProps) {
         <AppText variant="caption">{t('management.setup.progress', { done: doneCount, total: steps.length })}</AppText>
       </View>
       {steps.map((step, index) => (
-        <StepRow key={step.name} step={step} number={index + 1} isNext={step === nextStep} />
+        <StepRow key={step.name} step={step} stepNumber={index + 1} isNext={step === nextStep} />
       ))}
       <Button label={t(`management.setup.${nextStep.name}.action`)} onPress={() => router.navigate(nextStep.href)} />
     </View>

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { AppText } from '@/components/app-text';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Section } from '@/components/list';
+import { useCloseWithToast } from '@/components/use-close-with-toast';
 import { NAME_RETENTION_DAYS } from '@/domain/callables/admin';
 import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
 
 import { ManageScreen, MissingDataScreen } from '../shared/manage-screen';
 import { RadioList } from '../shared/radio-list';
-import { useCloseWithToast } from '../shared/use-close-with-toast';
 import { useOrganisation } from '../shared/use-organisation-data';
 import { formatRetention } from './format-retention';
 
@@ -40,7 +40,7 @@ function ConfirmRetentionSheet({ retentionDays, onClose }: { retentionDays: Rete
 export function PrivacyScreen() {
   const { t } = useLocale();
   const source = useOrganisation();
-  const [choice, setChoice] = useState<RetentionDays>();
+  const [pendingDays, setPendingDays] = useState<RetentionDays>();
   const title = t('management.privacy.title');
   if (!source.data) return <MissingDataScreen title={title} source={source} />;
 
@@ -53,10 +53,12 @@ export function PrivacyScreen() {
           label={t('management.privacy.section')}
           options={RETENTION_CHOICES.map((value) => ({ value, label: formatRetention(value, t) }))}
           value={RETENTION_CHOICES.find((days) => days === savedDays)}
-          onChange={(days) => days !== savedDays && setChoice(days)}
+          onChange={(days) => days !== savedDays && setPendingDays(days)}
         />
       </Section>
-      {choice !== undefined && <ConfirmRetentionSheet retentionDays={choice} onClose={() => setChoice(undefined)} />}
+      {pendingDays !== undefined && (
+        <ConfirmRetentionSheet retentionDays={pendingDays} onClose={() => setPendingDays(undefined)} />
+      )}
     </ManageScreen>
   );
 }

@@ -3,12 +3,12 @@ import { FormTextField } from '@/components/form-text-field';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SheetRows } from '@/components/sheet';
 import { SwitchRow } from '@/components/switch-row';
+import { useCloseWithToast } from '@/components/use-close-with-toast';
 import { servicePointFieldsSchema } from '@/domain/callables/admin';
 import type { ServicePoint } from '@/domain/documents';
 import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
 
-import { useCloseWithToast } from '../shared/use-close-with-toast';
 import { useDocumentId } from '../shared/use-document-id';
 import { useEditorForm } from '../shared/use-editor-form';
 

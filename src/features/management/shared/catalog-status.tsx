@@ -9,7 +9,7 @@ interface CatalogStatusProps {
   errorMessage: string;
 }
 
-/** Stands in for a list of voices or feeds that is loading or has failed to load. */
+/** The loading or error state of a list of voices or feeds. */
 export function CatalogStatus({ query, errorMessage }: CatalogStatusProps) {
   const { t } = useLocale();
   if (query.isFetching) return <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />;

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { ListGroup } from '@/components/list';
-import { OptionRow, type Option } from '@/components/option-sheet';
+import { OptionList, type Option } from '@/components/option-sheet';
 
 interface RadioListProps<Value> {
   label: string;
@@ -13,16 +12,7 @@ interface RadioListProps<Value> {
 export function RadioList<Value>({ label, options, value, onChange }: RadioListProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label}>
-      <ListGroup>
-        {options.map((option) => (
-          <OptionRow
-            key={String(option.value)}
-            option={option}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </ListGroup>
+      <OptionList options={options} value={value} onSelect={onChange} />
     </View>
   );
 }

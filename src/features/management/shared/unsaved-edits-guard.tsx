@@ -10,26 +10,26 @@ import { useServices } from '@/services/services-context';
 export function UnsavedEditsGuard({ hasEdits, onDiscard }: { hasEdits: boolean; onDiscard: () => void }) {
   const services = useServices();
   const navigation = useNavigation();
-  const [pending, setPending] = useState<{ leave: () => void } | null>(null);
+  const [pendingExit, setPendingExit] = useState<{ leave: () => void } | null>(null);
 
-  usePreventRemove(hasEdits, ({ data }) => setPending({ leave: () => navigation.dispatch(data.action) }));
+  usePreventRemove(hasEdits, ({ data }) => setPendingExit({ leave: () => navigation.dispatch(data.action) }));
 
   useEffect(() => {
-    if (hasEdits) return getLeaveGuard(services).setLeaveHandler((leave) => setPending({ leave }));
+    if (hasEdits) return getLeaveGuard(services).setLeaveHandler((leave) => setPendingExit({ leave }));
   }, [hasEdits, services]);
 
   useEffect(() => {
-    if (hasEdits) return services.device.guardPageExit((leave) => setPending({ leave }));
+    if (hasEdits) return services.device.guardPageExit((leave) => setPendingExit({ leave }));
   }, [hasEdits, services]);
 
-  if (!pending) return null;
+  if (!pendingExit) return null;
   return (
     <DiscardSheet
-      onClose={() => setPending(null)}
+      onClose={() => setPendingExit(null)}
       onDiscard={() => {
-        setPending(null);
+        setPendingExit(null);
         onDiscard();
-        pending.leave();
+        pendingExit.leave();
       }}
     />
   );

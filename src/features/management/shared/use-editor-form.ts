@@ -25,7 +25,7 @@ export function useEditorForm<Values extends FieldValues>(
     setField<Field extends Path<Values>>(field: Field, value: PathValue<Values, Field>) {
       form.setValue(field, value, { shouldDirty: true, shouldValidate: true });
     },
-    /** Saving only these leaves a colleague's concurrent change to another field in place. */
+    /** Saving only these preserves a concurrent change to another field. */
     pickEditedFields: (validValues: Values) =>
       Object.fromEntries(editedFields.map((field) => [field, validValues[field]])) as Partial<Values>,
   };

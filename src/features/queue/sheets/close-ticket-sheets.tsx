@@ -1,6 +1,6 @@
 import { AppText } from '@/components/app-text';
 import { ConfirmSheet } from '@/components/confirm-sheet';
-import { useToast } from '@/components/toast';
+import { useCloseWithToast } from '@/components/use-close-with-toast';
 import type { Ticket, Unit } from '@/domain/documents';
 import { useLocale } from '@/i18n';
 
@@ -17,14 +17,11 @@ interface CloseTicketSheetProps {
 /** Asks before cancelling a ticket or marking it as a no-show. */
 export function CloseTicketSheet({ ticket, status, unit, onClose }: CloseTicketSheetProps) {
   const { t } = useLocale();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast(onClose);
   const updateStatus = useQueueAction('updateTicketStatus');
   const isNoShow = status === 'no_show';
 
-  function handleSuccess(): void {
-    onClose();
-    showToast({ tone: 'success', message: t(`queue.results.${status}`, { code: ticket.code }) });
-  }
+  const handleSuccess = () => closeWithToast(t(`queue.results.${status}`, { code: ticket.code }));
 
   return (
     <ConfirmSheet
@@ -48,13 +45,11 @@ export function CloseTicketSheet({ ticket, status, unit, onClose }: CloseTicketS
 
 export function StaleTicketsSheet({ unit, onClose }: { unit: Unit; onClose: () => void }) {
   const { t } = useLocale();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast(onClose);
   const cancelStale = useQueueAction('cancelStaleTickets');
 
-  function handleSuccess(result: { cancelled_count: number }): void {
-    onClose();
-    showToast({ tone: 'success', message: t('queue.stale.result', { total: result.cancelled_count }) });
-  }
+  const handleSuccess = (result: { cancelled_count: number }) =>
+    closeWithToast(t('queue.stale.result', { total: result.cancelled_count }));
 
   return (
     <ConfirmSheet

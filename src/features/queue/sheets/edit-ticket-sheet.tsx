@@ -1,5 +1,5 @@
 import { FormSheet } from '@/components/form-sheet';
-import { useToast } from '@/components/toast';
+import { useCloseWithToast } from '@/components/use-close-with-toast';
 import { useSchemaForm } from '@/components/use-schema-form';
 import type { Ticket } from '@/domain/documents';
 import { useLocale } from '@/i18n';
@@ -18,7 +18,7 @@ function pickChangedValues(values: TicketFormValues, initialValues: TicketFormVa
 
 export function EditTicketSheet({ ticket, view, onClose }: { ticket: Ticket; view: QueueView; onClose: () => void }) {
   const { t } = useLocale();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast(onClose);
   const updateTicket = useQueueAction('updateTicket');
   const initialValues: TicketFormValues = {
     customer_name: ticket.customer_name ?? '',
@@ -30,10 +30,7 @@ export function EditTicketSheet({ ticket, view, onClose }: { ticket: Ticket; vie
   };
   const { control, handleSubmit, formState, setFocus } = useSchemaForm(ticketFormSchema, initialValues);
 
-  function handleSuccess(): void {
-    onClose();
-    showToast({ tone: 'success', message: t('common.saved') });
-  }
+  const handleSuccess = () => closeWithToast(t('common.saved'));
   const submitForm = handleSubmit((values) =>
     updateTicket.runAction(
       { ...pickChangedValues(values, initialValues), unit_id: ticket.unit_id, ticket_id: ticket.id },

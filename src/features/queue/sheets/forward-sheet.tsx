@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/confirm-sheet';
-import { ListGroup } from '@/components/list';
-import { OptionRow } from '@/components/option-sheet';
+import { OptionList } from '@/components/option-sheet';
 import { SheetRows } from '@/components/sheet';
-import { useToast } from '@/components/toast';
+import { useCloseWithToast } from '@/components/use-close-with-toast';
 import type { Ticket } from '@/domain/documents';
 import { useLocale } from '@/i18n';
 
@@ -13,19 +12,18 @@ import { useQueueAction } from '../use-queue-action';
 
 export function ForwardSheet({ ticket, view, onClose }: { ticket: Ticket; view: QueueView; onClose: () => void }) {
   const { t } = useLocale();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast(onClose);
   const requeue = useQueueAction('requeueTicket');
-  const [target, setTarget] = useState<{ value: string | null; label: string }>({
-    value: null,
-    label: t('queue.anyRoom'),
-  });
+  const [servicePointId, setServicePointId] = useState<string | null>(null);
+  const options = buildAssignmentOptions(view, t);
 
   function forwardTicket(): void {
-    const onSuccess = () => {
-      onClose();
-      showToast({ tone: 'success', message: t('queue.results.forwarded', { code: ticket.code, room: target.label }) });
-    };
-    requeue.runAction({ unit_id: ticket.unit_id, ticket_id: ticket.id, service_point_id: target.value }, { onSuccess });
+    const room = view.servicePoints.find(({ id }) => id === servicePointId)?.label ?? t('queue.anyRoom');
+    const onSuccess = () => closeWithToast(t('queue.results.forwarded', { code: ticket.code, room }));
+    requeue.runAction(
+      { unit_id: ticket.unit_id, ticket_id: ticket.id, service_point_id: servicePointId },
+      { onSuccess },
+    );
   }
 
   return (
@@ -39,16 +37,7 @@ export function ForwardSheet({ ticket, view, onClose }: { ticket: Ticket; view: 
       onClose={onClose}
     >
       <SheetRows>
-        <ListGroup>
-          {buildAssignmentOptions(view, t).map((option) => (
-            <OptionRow
-              key={String(option.value)}
-              option={option}
-              isSelected={option.value === target.value}
-              onPress={() => setTarget(option)}
-            />
-          ))}
-        </ListGroup>
+        <OptionList options={options} value={servicePointId} onSelect={setServicePointId} />
       </SheetRows>
     </ConfirmSheet>
   );

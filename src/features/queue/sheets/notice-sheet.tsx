@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormSheet } from '@/components/form-sheet';
 import { FormTextField } from '@/components/form-text-field';
-import { useToast } from '@/components/toast';
+import { useCloseWithToast } from '@/components/use-close-with-toast';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { noticeTextSchema } from '@/domain/callables/tickets';
 import type { UnitSettings } from '@/domain/documents';
@@ -14,15 +14,12 @@ const noticeFormSchema = z.object({ notice_text: noticeTextSchema.min(1) });
 
 export function NoticeSheet({ settings, onClose }: { settings: UnitSettings; onClose: () => void }) {
   const { t } = useLocale();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast(onClose);
   const mutation = useCallableMutation('saveNotice');
   const { control, handleSubmit, formState } = useSchemaForm(noticeFormSchema, { notice_text: settings.notice_text });
 
   function saveNotice(text: string): void {
-    const onSuccess = () => {
-      onClose();
-      showToast({ tone: 'success', message: t(text ? 'queue.notice.shown' : 'queue.notice.cleared') });
-    };
+    const onSuccess = () => closeWithToast(t(text ? 'queue.notice.shown' : 'queue.notice.cleared'));
     mutation.mutate({ unit_id: settings.unit_id, notice_text: text }, { onSuccess });
   }
   const submitForm = handleSubmit((values) => saveNotice(values.notice_text));

@@ -3,7 +3,7 @@ import type { Ticket } from '@/domain/documents';
 import { MIN_NO_SHOW_CALL_COUNT } from '@/domain/ticket-rules';
 import { useLocale, type Translate } from '@/i18n';
 
-import type { QueueView } from '../queue-view';
+import { hasActiveServicePoint, type QueueView } from '../queue-view';
 import type { TicketActions } from '../use-ticket-actions';
 
 interface TicketActionSheetProps {
@@ -17,7 +17,7 @@ function listActions({ ticket, view, actions }: TicketActionSheetProps, t: Trans
   const call: SheetAction = {
     title: view.servicePoint ? t('queue.actions.callTo', { room: view.servicePoint.label }) : t('queue.room.choose'),
     icon: 'megaphone-outline',
-    disabled: !view.servicePoints.some(({ active }) => active),
+    disabled: !hasActiveServicePoint(view),
     onPress: () => actions.callTicket(ticket),
   };
   const edit: SheetAction = {
