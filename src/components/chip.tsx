@@ -25,6 +25,8 @@ export function Chip({ label, accessibilityLabel = label, startIcon, endIcon, ..
           weight="semibold"
           color="textPrimary"
           numberOfLines={1}
+          // The end of a room's label often holds its number.
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={1.4}
           style={styles.label}
         >

@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, spacing } from '@/theme';
 
@@ -59,9 +59,6 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
-/** Above this scale, a value beside the title would break the title's words. */
-const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
-
 export function ListRow(props: ListRowProps) {
   const {
     title,
@@ -76,25 +73,24 @@ export function ListRow(props: ListRowProps) {
     onPress,
   } = props;
   const chevron = onPress && !isDestructive && <Icon name="chevron-forward" size={18} color="textSecondary" />;
-  const isValueBelowTitle = useWindowDimensions().fontScale > MAX_INLINE_VALUE_FONT_SCALE;
-  const valueText = !!value && (
-    <AppText
-      weight={onPress ? 'semibold' : 'regular'}
-      color={onPress ? 'link' : 'textSecondary'}
-      style={!isValueBelowTitle && styles.value}
-    >
-      {value}
-    </AppText>
-  );
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'textSecondary'} />}
       <View style={styles.texts}>
-        <AppText color={isDestructive ? 'error' : 'textPrimary'}>{title}</AppText>
-        {!!subtitle && <AppText variant="caption">{subtitle}</AppText>}
-        {isValueBelowTitle && valueText}
+        <View style={styles.titles}>
+          <AppText color={isDestructive ? 'error' : 'textPrimary'}>{title}</AppText>
+          {!!subtitle && <AppText variant="caption">{subtitle}</AppText>}
+        </View>
+        {!!value && (
+          <AppText
+            weight={onPress ? 'semibold' : 'regular'}
+            color={onPress ? 'link' : 'textSecondary'}
+            style={styles.value}
+          >
+            {value}
+          </AppText>
+        )}
       </View>
-      {!isValueBelowTitle && valueText}
       {accessory ?? chevron}
     </>
   );
@@ -121,6 +117,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
-  value: { maxWidth: '50%' },
+  // A value that does not fit beside the title wraps below it.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
 });

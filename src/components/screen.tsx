@@ -7,6 +7,7 @@ import { colors, MAX_FORM_WIDTH, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { AppText } from './app-text';
 import { IconButton } from './button';
+import { useWindowClass } from './use-window-class';
 
 const MAX_TAB_WIDTH = 1120;
 
@@ -22,8 +23,9 @@ interface TabScreenProps {
 
 /** The frame of a tab: a large title above `children`, which get horizontal padding and scroll by themselves. */
 export function TabScreen({ title, subtitle, accessory, isNarrow, children }: TabScreenProps) {
+  const isDesktop = useWindowClass() === 'desktop';
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+    <SafeAreaView edges={['top', 'left', 'right']} style={[styles.screen, isDesktop && styles.desktopScreen]}>
       <View style={[styles.tabColumn, { maxWidth: isNarrow ? MAX_FORM_WIDTH : MAX_TAB_WIDTH }]}>
         <View style={styles.tabHeader}>
           <View style={styles.tabTitles}>
@@ -54,15 +56,23 @@ interface FormScreenProps {
 /** A scrolling, width-capped column that stays clear of the keyboard. */
 export function FormScreen({ title, onBack, footer, isInsideTabs, children }: FormScreenProps) {
   const { t } = useLocale();
+  const isDesktop = useWindowClass() === 'desktop';
   const insets = useSafeAreaInsets();
   const bottomPadding = { paddingBottom: spacing.lg + (isInsideTabs ? 0 : insets.bottom) };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={[styles.screen, isDesktop && styles.desktopScreen]}>
         {onBack && (
           <View style={[styles.formColumn, styles.formHeader]}>
             <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
-            <AppText role="heading" weight="semibold" isCentered numberOfLines={2} style={styles.formTitle}>
+            <AppText
+              role="heading"
+              weight="semibold"
+              isCentered
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+              style={styles.formTitle}
+            >
               {title}
             </AppText>
           </View>
@@ -81,6 +91,8 @@ export function FormScreen({ title, onBack, footer, isInsideTabs, children }: Fo
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  // Aligns the title with the logo in the sidebar.
+  desktopScreen: { paddingTop: spacing.md },
   tabColumn: { flex: 1, width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg },
   tabHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   tabTitles: { flex: 1 },

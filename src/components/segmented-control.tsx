@@ -25,7 +25,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <AppText weight="semibold" color={isSelected ? 'accentForeground' : 'textPrimary'} isCentered>
+            <AppText
+              weight="semibold"
+              color={isSelected ? 'accentForeground' : 'textPrimary'}
+              isCentered
+              maxFontSizeMultiplier={1.3}
+            >
               {option.label}
             </AppText>
           </Touchable>

@@ -67,7 +67,11 @@ export function Sheet({ title, subtitle, onClose, onShow, isScrollable = true, c
                 <AppText role="heading" variant="heading">
                   {title}
                 </AppText>
-                {!!subtitle && <AppText variant="caption">{subtitle}</AppText>}
+                {!!subtitle && (
+                  <AppText variant="caption" style={styles.subtitle}>
+                    {subtitle}
+                  </AppText>
+                )}
               </View>
               <IconButton icon="close" color="textSecondary" label={t('common.close')} onPress={onClose} />
             </View>
@@ -102,10 +106,18 @@ const styles = StyleSheet.create({
     borderTopEndRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  dialog: { width: 460, maxHeight: 720, marginBottom: spacing.xl, borderRadius: radii.sheet },
+  dialog: {
+    width: 460,
+    maxHeight: 720,
+    marginBottom: spacing.xl,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   fullHeight: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: spacing.sm, paddingEnd: spacing.xs },
   titles: { flex: 1, gap: spacing.xs, paddingStart: spacing.lg, paddingTop: spacing.md },
+  subtitle: { paddingBottom: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   rows: { marginHorizontal: -spacing.lg },
 });

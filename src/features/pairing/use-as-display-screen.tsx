@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
+import { LargeCode } from '@/components/large-code';
 import { FormScreen } from '@/components/screen';
 import { EmptyState, LoadingState } from '@/components/state-views';
 import { formatDeviceCode } from '@/domain/device-code';
@@ -25,9 +26,7 @@ function DeviceCode({ state }: { state: PairingState & { status: 'waiting' } }) 
         <AppText color="textSecondary" isCentered style={styles.instructions}>
           {t('pairing.instructions')}
         </AppText>
-        <AppText testID="device-code" variant="hero" color="accent" isCentered numberOfLines={1} adjustsFontSizeToFit>
-          {formatDeviceCode(state.code)}
-        </AppText>
+        <LargeCode testID="device-code" code={formatDeviceCode(state.code)} />
         <AppText variant="caption" color={state.isConnected ? 'textSecondary' : 'warning'} isCentered>
           {statusText}
         </AppText>
@@ -62,8 +61,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
     paddingVertical: spacing.xxl,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  instructions: { maxWidth: 380, paddingHorizontal: spacing.xl },
+  instructions: { maxWidth: 340 },
 });

@@ -5,6 +5,7 @@ import { findNextTicket } from '@/domain/ticket-rules';
 import { useLocale } from '@/i18n';
 import { spacing } from '@/theme';
 
+import { isLongCode } from './is-long-code';
 import { hasActiveServicePoint, type QueueView } from './queue-view';
 import type { TicketActions } from './use-ticket-actions';
 
@@ -23,7 +24,7 @@ export function ActionBar({ view, actions }: { view: QueueView; actions: TicketA
       />
       <Button
         label={needsServicePoint ? t('queue.room.choose') : callLabel}
-        icon="megaphone"
+        icon={nextTicket && isLongCode(nextTicket.code) ? undefined : 'megaphone'}
         disabled={!nextTicket && !needsServicePoint}
         isBusy={actions.isCallingNext}
         style={styles.callButton}

@@ -12,11 +12,9 @@ import { colors, radii, spacing } from '@/theme';
 import { formatMinutesAndSeconds } from '@/time-format';
 
 import { formatWaitMinutes } from './format-wait-minutes';
+import { isLongCode } from './is-long-code';
 import { findServicePoint, formatServicePoint, type QueueView } from './queue-view';
 import type { TicketActions } from './use-ticket-actions';
-
-/** A longer code is set in a smaller size above the name, so that it fits a narrow phone. */
-const MAX_HERO_CODE_LENGTH = 5;
 
 function formatElapsedTime(startMs: number, nowMs: number, t: Translate): string {
   if (nowMs - startMs < HOUR_MS) return formatMinutesAndSeconds(nowMs - startMs);
@@ -47,7 +45,7 @@ interface CurrentTicketCardProps {
 export function CurrentTicketCard({ ticket, view, actions }: CurrentTicketCardProps) {
   const { t } = useLocale();
   const isCalled = ticket.status === 'called';
-  const isLongCode = ticket.code.length > MAX_HERO_CODE_LENGTH;
+  const hasLongCode = isLongCode(ticket.code);
   const servicePoint = findServicePoint(view, ticket);
   const waitMinutes = getElapsedMinutes(ticket.created_at, ticket.called_at ?? ticket.created_at);
   const waitText = t('queue.current.waited', { time: formatWaitMinutes(waitMinutes, t) });
@@ -64,8 +62,8 @@ export function CurrentTicketCard({ ticket, view, actions }: CurrentTicketCardPr
       </View>
       <View style={styles.body}>
         <View style={styles.identity}>
-          <AppText variant={isLongCode ? 'title' : 'hero'}>{ticket.code}</AppText>
-          <View style={[styles.customer, isLongCode && styles.stackedCustomer]}>
+          <AppText variant={hasLongCode ? 'title' : 'hero'}>{ticket.code}</AppText>
+          <View style={[styles.customer, hasLongCode && styles.stackedCustomer]}>
             <AppText weight="semibold" color={ticket.customer_name ? 'textPrimary' : 'textSecondary'}>
               {ticket.customer_name ?? t('common.noName')}
             </AppText>

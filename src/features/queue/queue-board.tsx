@@ -69,7 +69,7 @@ export function QueueBoard({ view }: { view: QueueView }) {
             <ScrollView contentContainerStyle={styles.stack}>
               {currentSection}
               {ownTickets.length === 0 && view.servicePoint && (
-                <View style={styles.idleCard}>
+                <View style={styles.emptyCard}>
                   <EmptyState
                     icon="megaphone-outline"
                     title={t('queue.current.idleTitle', { room: view.servicePoint.label })}
@@ -82,7 +82,7 @@ export function QueueBoard({ view }: { view: QueueView }) {
             <ActionBar view={view} actions={actions} />
           </View>
           <View style={[styles.fill, styles.waitingPane]}>
-            <WaitingList {...waitingListProps} />
+            <WaitingList {...waitingListProps} emptyStateStyle={styles.emptyCard} />
           </View>
         </View>
       )}
@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   panes: { flex: 1, flexDirection: 'row', gap: spacing.xl },
   waitingPane: { paddingBottom: spacing.md },
-  idleCard: { borderRadius: radii.card, backgroundColor: colors.surface },
+  emptyCard: { borderRadius: radii.card, backgroundColor: colors.surface },
 });

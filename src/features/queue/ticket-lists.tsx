@@ -78,9 +78,18 @@ interface WaitingListProps extends ListProps {
   onSearchTextChange: (text: string | null) => void;
   header?: ReactNode;
   footer?: ReactNode;
+  emptyStateStyle?: StyleProp<ViewStyle>;
 }
 
-export function WaitingList({ listRef, searchText, onSearchTextChange, header, footer, ...props }: WaitingListProps) {
+export function WaitingList({
+  listRef,
+  searchText,
+  onSearchTextChange,
+  header,
+  footer,
+  emptyStateStyle = styles.content,
+  ...props
+}: WaitingListProps) {
   const { t } = useLocale();
   const { waitingTickets } = props.view;
   const tickets = searchTickets(waitingTickets, searchText ?? '');
@@ -119,7 +128,7 @@ export function WaitingList({ listRef, searchText, onSearchTextChange, header, f
             )}
           </>
         }
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={<View style={emptyStateStyle}>{emptyState}</View>}
         ListFooterComponent={<>{footer}</>}
         initialNumToRender={14}
         windowSize={searchText === null ? 5 : 2}
@@ -145,6 +154,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    paddingVertical: spacing.sm,
   },
   searchBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.md },
 });

@@ -7,6 +7,8 @@ import type { Ticket } from '@/domain/documents';
 import { useLocale } from '@/i18n';
 import { spacing } from '@/theme';
 
+import { isLongCode } from './is-long-code';
+
 /** Caps the code and the status, which leaves the name enough width. */
 export const MAX_ROW_LABEL_FONT_SCALE = 1.3;
 
@@ -39,7 +41,7 @@ export function TicketRowLayout(props: TicketRowLayoutProps) {
         <AppText weight="extrabold" maxFontSizeMultiplier={MAX_ROW_LABEL_FONT_SCALE} style={styles.code}>
           {ticket.code}
         </AppText>
-        <View style={styles.texts}>
+        <View style={[styles.texts, isLongCode(ticket.code) && styles.stackedTexts]}>
           <AppText color={ticket.customer_name ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
             {name}
           </AppText>
@@ -60,8 +62,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  // The texts wrap below a code that would leave them too little width.
   identity: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   code: { minWidth: 46 },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, alignItems: 'flex-start' },
+  stackedTexts: { flexBasis: '100%' },
 });

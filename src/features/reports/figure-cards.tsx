@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     justifyContent: 'flex-end',
-    paddingHorizontal: spacing.lg,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.surface,

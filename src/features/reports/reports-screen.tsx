@@ -32,6 +32,7 @@ function ReportContent({ unit, dayCount }: { unit: Unit; dayCount: ReportDayCoun
 
   return (
     <ScrollView
+      style={styles.scrollView}
       contentContainerStyle={styles.content}
       refreshControl={
         <RefreshControl refreshing={isPullRefreshing} onRefresh={refreshOnPull} tintColor={colors.textSecondary} />
@@ -80,5 +81,6 @@ export function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  scrollView: { marginTop: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
 });

@@ -21,7 +21,7 @@ export function ServicePointRow({ figures }: { figures: Report['service_points']
         <AppText weight="semibold" style={styles.label}>
           {label}
         </AppText>
-        <AppText style={styles.count}>{t('reports.servedCount', { value: served_count })}</AppText>
+        <AppText>{t('reports.servedCount', { value: served_count })}</AppText>
       </View>
       <AppText variant="caption">{details.filter(Boolean).join(' · ')}</AppText>
     </View>
@@ -30,7 +30,6 @@ export function ServicePointRow({ figures }: { figures: Report['service_points']
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  titles: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  titles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
   label: { flexShrink: 1 },
-  count: { flexShrink: 0, maxWidth: '50%' },
 });

@@ -5,6 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { FormSheet } from '@/components/form-sheet';
 import { FormTextField } from '@/components/form-text-field';
+import { LargeCode } from '@/components/large-code';
 import { Sheet } from '@/components/sheet';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { getErrorReason } from '@/domain/app-error';
@@ -27,9 +28,6 @@ const EMPTY_VALUES: TicketFormValues = {
   service_point_id: null,
 };
 
-/** Up to this length a code fits a narrow phone at the large size. */
-const MAX_LARGE_CODE_LENGTH = 3;
-
 /** Returns the code that the server would assign now, or undefined while `queueStates` is loading. */
 function useAutomaticCode({ unit, settings, waitingTickets, currentTickets }: QueueView): string | undefined {
   const state = useLiveDocument('queueStates', unit.id).data;
@@ -43,16 +41,7 @@ function AddedTicket({ code, customerName }: { code: string; customerName: strin
   const { t } = useLocale();
   return (
     <View accessible role="alert" style={styles.addedTicket}>
-      <AppText
-        variant="hero"
-        color="accent"
-        isCentered
-        adjustsFontSizeToFit
-        numberOfLines={1}
-        style={code.length <= MAX_LARGE_CODE_LENGTH ? styles.shortCode : styles.longCode}
-      >
-        {code}
-      </AppText>
+      <LargeCode code={code} />
       {customerName !== '' && (
         <AppText variant="heading" isCentered>
           {customerName}
@@ -127,6 +116,4 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
 
 const styles = StyleSheet.create({
   addedTicket: { gap: spacing.sm, paddingVertical: spacing.lg },
-  shortCode: { fontSize: 104, lineHeight: 120 },
-  longCode: { fontSize: 56, lineHeight: 72 },
 });
