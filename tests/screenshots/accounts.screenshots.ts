@@ -1,26 +1,22 @@
-import {
-  getField,
-  openVerificationLink,
-  pressButton,
-  readDeviceCode,
-  signIn,
-  signInWithRemote,
-  typeWithRemote,
-} from '../support/auth-flows';
+import { openVerificationLink, readDeviceCode, signInWithRemote, typeWithRemote } from '../support/auth-flows';
 import { expect, VIEWPORTS } from '../support/e2e-fixtures';
 import { test } from '../support/fault-proxy';
 import { createRemoteDriver } from '../support/remote-driver';
 import { createTestAccount } from '../support/test-account';
-import { createTestEmail, TEST_PASSWORD, updateStoredDocument } from '../support/test-organisation';
+import {
+  createTestEmail,
+  createTestOrganisation,
+  TEST_PASSWORD,
+  updateStoredDocument,
+} from '../support/test-organisation';
 import { saveScreenshot, saveScreenshots } from './save-screenshot';
+import { testEachVariant } from './staff-variants';
 
-const STAFF_VIEWPORTS = [VIEWPORTS.phone, VIEWPORTS.tablet, VIEWPORTS.desktop];
 const TV_VIEWPORTS = [VIEWPORTS.tv, VIEWPORTS.androidTv];
-const LONG_NAME = 'Maria Aparecida da Conceição Albuquerque de Vasconcelos Melo';
 
-async function saveWhenVisible(page, text, name, viewports = [page.viewportSize()]) {
+async function saveWhenVisible(page, text, name) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await saveScreenshots(page, name, viewports);
+  await saveScreenshot(page, name);
 }
 
 test('TV Sign-in', async ({ openTv }) => {
@@ -54,75 +50,79 @@ test('TV with no organisation', async ({ openTv }) => {
   await saveWhenVisible(await openTv({ user, viewport: VIEWPORTS.tv }), 'Sign out', 'tv-welcome');
 });
 
-test('getting started', async ({ openPhone }) => {
-  const page = await openPhone();
-  const email = createTestEmail();
-  await saveWhenVisible(page, 'Welcome to Beckon', 'sign-in', STAFF_VIEWPORTS);
-  await signIn(page, { email, password: TEST_PASSWORD });
-  await saveWhenVisible(page, 'Wrong email or password', 'sign-in-error');
-
-  await pressButton(page, 'Forgot your password?');
-  await saveWhenVisible(page, 'Send link', 'reset-password');
-  await pressButton(page, 'Send link');
-  await saveWhenVisible(page, 'Check your inbox', 'reset-password-sent');
-  await pressButton(page, 'Back to sign-in');
-
-  await pressButton(page, 'Use this device as a display');
-  await saveWhenVisible(page, 'New code in', 'use-as-display', STAFF_VIEWPORTS);
-  await pressButton(page, 'Back');
-
-  await pressButton(page, 'Create an account');
-  await pressButton(page, 'Create account');
-  await saveWhenVisible(page, 'Fill in this field', 'sign-up', STAFF_VIEWPORTS);
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(TEST_PASSWORD);
-  await pressButton(page, 'Create account');
-  await pressButton(page, 'I’ve opened the link');
-  await saveWhenVisible(page, 'Not verified yet', 'welcome-verify', STAFF_VIEWPORTS);
-  await openVerificationLink(email);
-  await saveWhenVisible(page, 'Create your organisation', 'welcome-organisation', STAFF_VIEWPORTS);
-});
-
-test('Account and Pair a TV', async ({ organisation, openPhone }) => {
-  const page = await openPhone({ user: organisation.admin, path: '/account' });
-  await saveWhenVisible(page, 'Test Clinic', 'account', STAFF_VIEWPORTS);
-  await page.getByRole('button', { name: /^Language/ }).click();
-  await saveWhenVisible(page, 'Français', 'account-language');
-  await page.keyboard.press('Escape');
-  await pressButton(page, 'Sign out');
-  await saveWhenVisible(page, 'Sign out?', 'account-sign-out');
-  await pressButton(page, 'Cancel');
-
-  await page.getByRole('button', { name: /^Pair a TV/ }).click();
-  await saveWhenVisible(page, 'Code on the TV', 'pair', STAFF_VIEWPORTS);
-  await getField(page, 'Code on the TV').fill('wwww wwww');
-  await pressButton(page, 'Continue');
-  await saveWhenVisible(page, 'WWWW-WWWW', 'pair-confirm');
-  await pressButton(page, 'Pair TV');
-  await saveWhenVisible(page, 'No screen shows this code', 'pair-error');
-
-  const { code } = await organisation.admin.callFunction('deviceCodeStart', {});
-  await getField(page, 'Code on the TV').fill(code);
-  await getField(page, 'Name').fill(LONG_NAME);
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Pair TV');
-  await saveWhenVisible(page, 'is paired', 'pair-success');
-});
-
 for (const locale of ['fr', 'ar']) {
-  test(`screens in ${locale}`, async ({ organisation, openTv, openPhone }) => {
+  test(`TV Sign-in in ${locale}`, async ({ openTv }) => {
     const tv = await openTv({ locale, viewport: VIEWPORTS.tv });
     await readDeviceCode(tv);
     await saveScreenshot(tv, `tv-sign-in-${locale}`);
     await createRemoteDriver(tv).pressOk();
     await typeWithRemote(tv, 'desk@');
     await saveScreenshot(tv, `tv-sign-in-keyboard-${locale}`);
-
-    await saveWhenVisible(await openPhone({ locale }), 'Beckon', `sign-in-${locale}`);
-    await updateStoredDocument('staffUsers', organisation.admin.id, { name: LONG_NAME });
-    for (const route of ['account', 'pair']) {
-      const page = await openPhone({ locale, user: organisation.admin, path: `/${route}` });
-      await saveWhenVisible(page, 'Test Clinic', `${route}-${locale}`);
-    }
   });
 }
+
+testEachVariant('getting started', async ({ t, openApp }) => {
+  const { page, pressButton, fillField, captureScreen, captureState } = await openApp();
+  const email = createTestEmail();
+  async function submitCredentials(submitLabel) {
+    await fillField(t('auth.email'), email);
+    await fillField(t('auth.password'), TEST_PASSWORD);
+    await pressButton(submitLabel);
+  }
+
+  await captureScreen('sign-in', t('auth.signIn.title'));
+  await submitCredentials(t('auth.signIn.submit'));
+  await captureState('sign-in-error', t('errors.wrong_credentials'));
+
+  await pressButton(t('auth.signIn.forgotPassword'));
+  await captureState('reset-password', t('auth.reset.message'));
+  await pressButton(t('auth.reset.submit'));
+  await captureState('reset-password-sent', t('auth.reset.sentTitle'));
+  await pressButton(t('auth.reset.backToSignIn'));
+
+  await pressButton(t('pairing.asDisplay.title'));
+  await captureScreen('use-as-display', t('pairing.asDisplay.note'));
+  await pressButton(t('common.back'));
+  await page.route('**/deviceCodeStart', (route) => route.abort());
+  await pressButton(t('pairing.asDisplay.title'));
+  await captureState('use-as-display-error', t('pairing.unavailable.title'));
+  await pressButton(t('common.back'));
+
+  await pressButton(t('auth.signUp.title'));
+  await expect(page).toHaveURL(/sign-up/);
+  await pressButton(t('auth.signUp.submit'));
+  await captureScreen('sign-up', t('common.validation.required'));
+  await submitCredentials(t('auth.signUp.submit'));
+  await pressButton(t('auth.verify.check'));
+  await captureState('welcome-verify', t('auth.verify.notVerified'));
+  await openVerificationLink(email);
+  await captureScreen('welcome-organisation', t('auth.organisation.name'));
+});
+
+testEachVariant('Account and Pair a TV', async ({ t, content, openApp }) => {
+  const { admin } = await createTestOrganisation({ unit: { name: content.unitName } });
+  await updateStoredDocument('staffUsers', admin.id, { name: content.staffName });
+  const { pressButton, fillField, captureScreen, captureState } = await openApp({ user: admin, path: '/account' });
+  await captureScreen('account', content.unitName);
+  await pressButton(t('account.language'));
+  await captureState('account-language', t('account.languageNote'));
+  await pressButton(t('common.close'));
+  await pressButton(t('common.signOut'));
+  await captureState('account-sign-out', t('account.signOutTitle'));
+  await pressButton(t('common.cancel'));
+
+  await pressButton(t('pairing.title'));
+  await captureScreen('pair', t('pairing.form.code'));
+  await fillField(t('pairing.form.code'), 'wwww wwww');
+  await fillField(t('pairing.form.name'), content.staffName);
+  await pressButton(t('pairing.form.submit'));
+  await captureState('pair-confirm', 'WWWW-WWWW');
+  await pressButton(t('pairing.confirm.action'));
+  await captureState('pair-error', t('errors.device_code_not_found'));
+
+  const { code } = await admin.callFunction('deviceCodeStart', {});
+  await fillField(t('pairing.form.code'), code);
+  await pressButton(t('pairing.form.submit'));
+  await pressButton(t('pairing.confirm.action'));
+  await captureState('pair-success', t('pairing.success.withUnit'));
+});

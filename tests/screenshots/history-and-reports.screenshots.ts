@@ -1,93 +1,71 @@
 import { HOUR_MS } from '@/domain/unit-time';
-import { messagesByLanguage } from '@/locales';
 
-import { expect, test, VIEWPORTS } from '../support/e2e-fixtures';
 import { createOrganisationWithHistory } from '../support/history-organisation';
-import { emulatorAdmin, updateStoredDocument } from '../support/test-organisation';
-import { saveScreenshot, saveScreenshots } from './save-screenshot';
+import { createTestOrganisation, emulatorAdmin, updateStoredDocument } from '../support/test-organisation';
+import { testEachVariant } from './staff-variants';
 
-const SMALL_PHONE = { width: 320, height: 568 };
-const FULL_REPORT_VIEWPORT = { width: 390, height: 1300 };
-const ALL_VIEWPORTS = [VIEWPORTS.phone, SMALL_PHONE, VIEWPORTS.tablet, VIEWPORTS.desktop];
-const LONGEST_NAME =
-  'Maria Aparecida da Conceição Albuquerque de Vasconcelos Figueiredo dos Santos e Silva Nascimento Jr.';
-
-/** Adds the longest room label, code and name, and returns their ticket: a no-show that waited for hours. */
-async function addLongestContent({ room2, unitKeys }) {
-  await updateStoredDocument('servicePoints', room2.id, { label: 'Consultation et vaccination 12' });
+/** Applies `content` to the unit and a room, and adds a no-show that waited for hours. */
+async function addNoShow({ unit, room1, unitKeys }, content) {
+  await updateStoredDocument('units', unit.id, { name: content.unitName });
+  await updateStoredDocument('servicePoints', room1.id, { label: content.roomLabel });
   const nowMs = Date.now();
-  const [ticket] = await emulatorAdmin.writeDocuments('tickets', [
+  await emulatorAdmin.writeDocuments('tickets', [
     {
       ...unitKeys,
-      code: 'WWWW8888',
-      customer_name: LONGEST_NAME,
+      code: content.code,
+      customer_name: content.customerName,
       status: 'no_show',
       position: 0,
       is_priority: true,
-      service_point_id: room2.id,
+      service_point_id: room1.id,
       created_at: nowMs - 2.5 * HOUR_MS,
       called_at: nowMs - 0.1 * HOUR_MS,
       closed_at: nowMs,
     },
   ]);
-  return ticket;
 }
 
-/** Waits for the sheet's entering animation, which Reanimated runs as a CSS animation. */
-async function waitForSheet(page) {
-  await page.getByRole('dialog').getByRole('heading').first().click({ trial: true });
-}
-
-for (const language of ['en', 'fr', 'ar']) {
-  const { history, reports, common } = messagesByLanguage[language];
-  const viewports = language === 'en' ? ALL_VIEWPORTS : [VIEWPORTS.phone, SMALL_PHONE];
-
-  test(`History and Reports in ${language}`, async ({ openPhone }) => {
-    const organisation = await createOrganisationWithHistory({ dayCount: 30, ticketsPerDay: 150 });
-    const noShow =
-      language === 'en'
-        ? organisation.todayTickets.find((ticket) => ticket.status === 'no_show')
-        : await addLongestContent(organisation);
-    const page = await openPhone({ user: organisation.admin, path: '/history', locale: language });
-    await page
-      .getByRole('button', { name: /^A\d+,/ })
-      .first()
-      .waitFor();
-    await saveScreenshots(page, `history-${language}`, viewports);
-
-    await page.getByRole('textbox').fill(noShow.code);
-    await page.getByRole('button', { name: `${noShow.code},` }).click();
-    await page.getByText(history.bringBackHint).waitFor();
-    await waitForSheet(page);
-    await saveScreenshots(page, `history-ticket-${language}`, viewports);
-    await page.getByRole('button', { name: common.close }).click();
-
-    await page.getByRole('button', { name: history.chooseDay }).click();
-    await waitForSheet(page);
-    await saveScreenshots(page, `history-calendar-${language}`, viewports);
-    await page.getByRole('button', { name: common.close }).click();
-
-    await page.getByRole('tab', { name: common.tabs.reports }).click();
-    await page.getByText(reports.arrivalsByHour).waitFor();
-    await saveScreenshots(page, `reports-today-${language}`, viewports);
-
-    await page.getByRole('radio', { name: reports.month }).click();
-    await page.getByText(reports.arrivalsByDay).waitFor();
-    await saveScreenshots(page, `reports-month-${language}`, [...viewports, FULL_REPORT_VIEWPORT]);
+testEachVariant('History and Reports', async ({ t, content, openApp }) => {
+  const organisation = await createOrganisationWithHistory({ dayCount: 30, ticketsPerDay: 60 });
+  await addNoShow(organisation, content);
+  const { page, pressButton, selectOption, selectTab, fillField, captureScreen, captureState } = await openApp({
+    user: organisation.admin,
+    path: '/history',
   });
-}
+  await captureScreen('history', /A\d+/);
 
-test('History and Reports without data', async ({ organisation, openPhone }) => {
-  const page = await openPhone({ user: organisation.admin, path: '/history' });
-  await expect(page.getByText('No tickets on this day')).toBeVisible();
-  await saveScreenshot(page, 'history-empty');
+  await fillField(t('queue.waiting.search'), 'zzz');
+  await captureState('history-search-empty', t('history.noMatchTitle'));
+  await fillField(t('queue.waiting.search'), content.code);
+  await captureState('history-search', content.customerName);
+  await pressButton(`${content.code}, ${content.customerName}`);
+  await captureScreen('history-ticket', t('history.bringBackHint'));
+  await pressButton(t('common.close'));
 
-  await page.getByRole('tab', { name: 'Reports' }).click();
-  await expect(page.getByText('No tickets in this period')).toBeVisible();
-  await saveScreenshot(page, 'reports-empty');
+  await pressButton(`${t('history.today')}. `);
+  await captureScreen('history-calendar', t('history.chooseDay'));
+  await pressButton(t('common.close'));
+
+  await selectTab(t('common.tabs.reports'));
+  await captureScreen('reports-today', t('reports.arrivalsByHour'));
+  await selectOption(t('reports.month'));
+  await captureScreen('reports-month', t('reports.arrivalsByDay'));
+  await page.getByText('Room 02').filter({ visible: true }).last().scrollIntoViewIfNeeded();
+  await captureState('reports-month-rooms');
+});
+
+testEachVariant('the tabs without data', async ({ t, openApp }) => {
+  const { admin } = await createTestOrganisation();
+  const { page, selectOption, selectTab, captureScreen, captureState } = await openApp({ user: admin });
+  await captureScreen('queue-empty', t('queue.waiting.emptyTitle'));
+
+  await selectTab(t('common.tabs.history'));
+  await captureState('history-empty', t('history.emptyTitle'));
+
+  await selectTab(t('common.tabs.reports'));
+  await captureState('reports-empty', t('reports.emptyTitle'));
 
   await page.route('**/getReport', (route) => route.abort());
-  await page.getByRole('radio', { name: '7 days' }).click();
-  await expect(page.getByText('No connection – retry')).toBeVisible();
-  await saveScreenshot(page, 'reports-error');
+  await selectOption(t('reports.week'));
+  await captureState('reports-error', t('errors.network'));
 });

@@ -1,20 +1,18 @@
 import { HOUR_MS } from '@/domain/unit-time';
 
-import { expect, test, VIEWPORTS } from '../support/e2e-fixtures';
 import {
   createEmptyTestOrganisation,
   createTestOrganisation,
   emulatorAdmin,
   updateStoredDocument,
 } from '../support/test-organisation';
-import { saveScreenshots } from './save-screenshot';
+import { testEachVariant } from './staff-variants';
 
-const LONG_NAME = 'Centre hospitalier universitaire de Saint-Germain-en-Laye 12';
-
-async function createPopulatedOrganisation(unitName) {
+async function createPopulatedOrganisation({ unitName, staffName, roomLabel }) {
   const organisation = await createTestOrganisation({ unit: { name: unitName } });
   const { id: org_id, unitKeys, operator, display } = organisation;
-  await updateStoredDocument('staffUsers', operator.id, { name: 'Priya Nair' });
+  await updateStoredDocument('staffUsers', operator.id, { name: staffName });
+  await updateStoredDocument('servicePoints', organisation.room1.id, { label: roomLabel });
   await emulatorAdmin.createUnit({ org_id, name: 'West End Surgery', city: 'Porto', timezone: 'Europe/Lisbon' });
   await emulatorAdmin.writeDocuments('servicePoints', [
     { ...unitKeys, label: 'Counter 1', kind: 'counter', active: true },
@@ -22,7 +20,7 @@ async function createPopulatedOrganisation(unitName) {
   ]);
   const [lobby, corridor] = await emulatorAdmin.writeDocuments(
     'staffUsers',
-    ['Lobby', 'Corridor', 'Pharmacy'].map((name) => ({
+    ['Lobby', 'Corridor', unitName].map((name) => ({
       org_id,
       email: '',
       role: 'display',
@@ -38,114 +36,122 @@ async function createPopulatedOrganisation(unitName) {
   return organisation;
 }
 
-function createDriver(page, prefix, viewports) {
-  return {
-    pressButton: (name) => page.getByRole('button', { name }).last().click(),
-    async captureScreen(name, visibleText) {
-      if (visibleText) await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
-      await expect(page.getByRole('progressbar')).toHaveCount(0);
-      await saveScreenshots(page, `manage-${prefix}${name}`, viewports);
-    },
-  };
-}
-
-const STAFF_VIEWPORTS = [VIEWPORTS.phone, VIEWPORTS.tablet, VIEWPORTS.desktop];
-
-test('a new organisation', async ({ openPhone }) => {
+testEachVariant('a new organisation', async ({ t, content, openApp }) => {
   const { admin } = await createEmptyTestOrganisation();
-  const page = await openPhone({ user: admin, path: '/manage' });
-  const { pressButton, captureScreen } = createDriver(page, 'new-', STAFF_VIEWPORTS);
+  const { pressButton, selectTab, fillField, captureScreen, captureState } = await openApp({ user: admin });
 
-  await captureScreen('home', 'Getting started');
-  await pressButton('TVs');
-  await captureScreen('tvs', 'No TVs yet');
-  await pressButton('Back');
-  await pressButton('Add a unit');
-  await pressButton('Create unit');
-  await captureScreen('unit-invalid', 'Fill in this field');
-  await pressButton('Time zone');
-  await captureScreen('timezones', 'Abidjan');
-  await page.getByLabel('Search by city or region').fill('atlantis');
-  await captureScreen('timezones-empty', 'No time zone found');
-  await pressButton('Close');
-  await page.getByLabel('Unit name').fill('Riverside Clinic');
-  await pressButton('Create unit');
-  await captureScreen('home-saved', 'Saved');
-  await pressButton('Add rooms');
-  await captureScreen('rooms', 'No rooms or counters yet');
-  await pressButton('Add room or counter');
-  await captureScreen('room-sheet', 'New room or counter');
+  await captureState('queue-no-units', t('queue.unit.emptyTitle'));
+  await selectTab(t('common.tabs.manage'));
+  await captureState('manage-new-home', t('management.setup.title'));
+  await pressButton(t('management.tvs.title'));
+  await captureState('manage-new-tvs', t('management.tvs.emptyTitle'));
+  await pressButton(t('common.back'));
+  await pressButton(t('management.setup.unit.action'));
+  await pressButton(t('management.unit.create'));
+  await captureState('manage-new-unit-invalid', t('common.validation.required'));
+  await pressButton(t('management.unit.timezone'));
+  await captureScreen('manage-timezones', 'Abidjan');
+  await fillField(t('management.unit.searchTimezone'), 'atlantis');
+  await captureState('manage-timezones-empty', t('management.unit.noTimezone'));
+  await pressButton(t('common.close'));
+  await fillField(t('management.unit.name'), content.unitName);
+  await pressButton(t('management.unit.create'));
+  await captureState('manage-new-home-saved', t('management.setup.rooms.description'));
+  await pressButton(t('management.setup.rooms.action'));
+  await captureState('manage-new-rooms', t('management.rooms.emptyTitle'));
+  await pressButton(t('management.rooms.add'));
+  await captureState('manage-new-room-sheet', t('management.rooms.new'));
 });
 
-test('unit settings', async ({ openPhone }) => {
-  const { admin } = await createPopulatedOrganisation('Riverside Clinic');
-  const page = await openPhone({ user: admin, path: '/manage' });
-  const { pressButton, captureScreen } = createDriver(page, '', STAFF_VIEWPORTS);
-
-  await captureScreen('home', 'Getting started');
-  await pressButton('Riverside Clinic');
-  await captureScreen('unit', 'On the TV');
-  await pressButton('Rooms and counters');
-  await captureScreen('rooms', 'Not in use');
-  await pressButton('Room 01');
-  await captureScreen('room-sheet', 'Its history is kept');
-  await pressButton('Close');
-  await pressButton('Back');
-  await pressButton('Screen');
-  await captureScreen('screen', 'Automatic');
-  await pressButton('Back');
-  await pressButton('Calls and voice');
-  await captureScreen('calls', 'Customers will hear');
-  await page.getByRole('radio', { name: 'Neural' }).click();
-  await page.getByLabel('Spoken phrase').fill('{nome}, please go to {room}');
-  await captureScreen('calls-invalid', 'isn’t a placeholder');
-  await page.context().setOffline(true);
-  await page.getByLabel('Spoken phrase').fill('Ticket: {code}, please go to {room}');
-  await pressButton('Save');
-  await captureScreen('calls-offline', 'You can save changes once');
-  await pressButton('Back');
-  await captureScreen('discard', 'Discard your changes?');
-});
-
-test('organisation settings', async ({ openPhone }) => {
-  const { admin } = await createPopulatedOrganisation('Riverside Clinic');
-  const page = await openPhone({ user: admin, path: '/manage/tvs' });
-  const { pressButton, captureScreen } = createDriver(page, '', STAFF_VIEWPORTS);
-
-  await captureScreen('tvs', 'Lobby');
-  await pressButton('Remove');
-  await captureScreen('tv-remove', 'Remove this TV?');
-  await pressButton('Cancel');
-  await pressButton('Back');
-  await pressButton('Privacy');
-  await captureScreen('privacy', 'Customer names');
-  await page.getByRole('radio', { name: '30 days' }).click();
-  await captureScreen('privacy-confirm', 'can’t be undone');
-  await pressButton('Cancel');
-  await pressButton('Back');
-  await pressButton('Team');
-  await captureScreen('team', 'Priya Nair');
-  await pressButton('Priya Nair');
-  await captureScreen('member', 'Change role');
-  await pressButton('Remove from team');
-  await captureScreen('member-remove', 'Also remove');
-  await pressButton('Cancel');
-  await pressButton('Invite someone');
-  await captureScreen('invite', 'Send invitation');
-});
-
-for (const locale of ['fr', 'ar']) {
-  test(`the longest content in ${locale}`, async ({ openPhone }) => {
-    const { admin, unit } = await createPopulatedOrganisation(LONG_NAME);
-    const page = await openPhone({ user: admin, path: '/manage', locale });
-    const { captureScreen } = createDriver(page, `${locale}-`, [VIEWPORTS.phone]);
-    await captureScreen('home', LONG_NAME);
-
-    const unitPaths = ['details', 'rooms', 'calls', 'screen'].map((name) => `units/${unit.id}/${name}`);
-    for (const path of [...unitPaths, 'tvs', 'team', 'privacy']) {
-      await page.goto(new URL(`/manage/${path}`, page.url()).href);
-      await expect(page.getByRole('tablist')).toBeVisible();
-      await captureScreen(path.split('/').pop());
-    }
+testEachVariant('unit settings', async ({ t, content, language, openApp }) => {
+  const { admin, unit } = await createPopulatedOrganisation(content);
+  await updateStoredDocument('unitSettings', unit.id, { language });
+  const { page, pressButton, selectOption, fillField, captureScreen, captureState } = await openApp({
+    user: admin,
+    path: '/manage',
   });
-}
+
+  await captureScreen('manage-home', t('management.setup.title'));
+  await pressButton(content.unitName);
+  await captureScreen('manage-unit', t('management.unit.tvNote'));
+  await pressButton(t('management.unit.details'));
+  await captureScreen('manage-unit-details', t('management.unit.nameHint'));
+  await pressButton(t('common.back'));
+  await pressButton(t('management.rooms.title'));
+  await captureScreen('manage-rooms', t('management.rooms.inactive'));
+  await pressButton(content.roomLabel);
+  await captureState('manage-room-sheet', t('management.rooms.activeHint'));
+  await pressButton(t('common.close'));
+  await pressButton(t('common.back'));
+  await pressButton(t('management.screen.title'));
+  await captureScreen('manage-screen', t('management.screen.automaticFeed'));
+  await pressButton(t('common.back'));
+  await pressButton(t('management.calls.title'));
+  await captureScreen('manage-calls', t('management.preview.title'));
+  await selectOption(t('management.voice.engines.neural'));
+  await fillField(t('management.template.label'), '{nome} {room}');
+  await captureState('manage-calls-invalid', t('management.preview.invalid'));
+  await page.context().setOffline(true);
+  await fillField(t('management.template.label'), '{code} {room}');
+  await pressButton(t('common.save'));
+  await captureState('manage-calls-offline', t('management.offline'));
+  await pressButton(t('common.back'));
+  await captureState('manage-discard', t('common.discard.title'));
+});
+
+testEachVariant('organisation settings', async ({ t, content, openApp }) => {
+  const { admin, display } = await createPopulatedOrganisation(content);
+  const { page, pressButton, selectOption, captureScreen, captureState } = await openApp({
+    user: admin,
+    path: '/manage/tvs',
+  });
+
+  await captureScreen('manage-tvs', 'Lobby');
+  await pressButton(t('management.removeNamed', { name: display.email }));
+  await captureState('manage-tv-remove', t('management.tvs.removeTitle'));
+  await pressButton(t('common.cancel'));
+  await pressButton(t('common.back'));
+  await pressButton(t('management.organisation.name'));
+  await captureState('manage-rename', t('management.organisation.rename'));
+  await pressButton(t('common.close'));
+  await pressButton(t('management.privacy.title'));
+  await captureScreen('manage-privacy', t('management.privacy.intro'));
+  await selectOption(t('management.privacy.eraseAfter', { count: 30 }));
+  await captureState('manage-privacy-confirm', t('management.privacy.eraseWarning'));
+  await pressButton(t('common.cancel'));
+  await pressButton(t('common.back'));
+  await pressButton(t('management.team.title'));
+  await captureScreen('manage-team', content.staffName);
+  await pressButton(content.staffName);
+  await captureState('manage-member', t('management.team.changeRole'));
+  await pressButton(t('management.team.changeRole'));
+  await captureState('manage-member-role', t('management.team.roleDescriptions.admin'));
+  await pressButton(t('common.close'));
+  await pressButton(content.staffName);
+  await pressButton(t('management.team.remove'));
+  await captureState('manage-member-remove', t('management.team.removeTvs'));
+  await pressButton(t('common.cancel'));
+  await pressButton(t('management.team.invite'));
+  await captureScreen('manage-invite', t('management.team.sendInvitation'));
+
+  await page.goto(new URL('/manage/units/unknown', page.url()).href);
+  await captureState('manage-not-found', t('errors.not_found'));
+});
+
+testEachVariant('Manage and History without a connection', async ({ t, openApp }) => {
+  const { admin } = await createTestOrganisation();
+  const { page, selectTab, waitForText, captureState } = await openApp({ user: admin });
+  await waitForText(t('queue.waiting.emptyTitle'));
+  await page.context().setOffline(true);
+
+  await selectTab(t('common.tabs.history'));
+  await page.getByRole('progressbar').waitFor();
+  await captureState('history-loading');
+  await selectTab(t('common.tabs.manage'));
+  await page.getByRole('progressbar').waitFor();
+  await captureState('manage-loading');
+  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  await captureState('manage-load-error', t('common.loadFailed'));
+  await selectTab(t('common.tabs.history'));
+  await captureState('history-load-error', t('common.loadFailed'));
+});
