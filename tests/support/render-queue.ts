@@ -1,7 +1,6 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-
 import { createFakeServices, UNIT_KEYS } from './fake-services';
 import { renderApp } from './render-app';
+import { pressControl as pressByRole } from './screen-actions';
 
 export const TICKET_RESULT = { ticket_id: 'A01', code: 'A01' };
 
@@ -20,15 +19,7 @@ export async function renderQueue({ tickets = [], prepare, ...options } = {}) {
   return services;
 }
 
-/** Presses the last control named `name`, which is the one in the topmost sheet. */
-export async function pressControl(name, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(controls.at(-1)));
-}
-
-/** Returns the input of each call to the function `name`. */
-export function listRequests(services, name) {
-  return services.functions.callFunction.mock.calls
-    .filter(([calledName]) => calledName === name)
-    .map(([, input]) => input);
+/** Presses the last control named `name`, by default a button. */
+export function pressControl(name, role = 'button') {
+  return pressByRole(role, name);
 }

@@ -4,13 +4,8 @@ import { AppError } from '@/domain/app-error';
 import { DAY_MS, MINUTE_MS } from '@/domain/unit-time';
 
 import { UNIT_ID, UNIT_KEYS } from '../../../tests/support/fake-services';
-import {
-  listRequests,
-  pressControl,
-  renderQueue,
-  saveTicket,
-  TICKET_RESULT,
-} from '../../../tests/support/render-queue';
+import { pressControl, renderQueue, saveTicket, TICKET_RESULT } from '../../../tests/support/render-queue';
+import { getCallInputs } from '../../../tests/support/screen-actions';
 
 const WAITING = { code: 'A01', customer_name: 'Maria Santos' };
 const CALLED = { ...WAITING, status: 'called', service_point_id: 'room-1', call_count: 1 };
@@ -79,7 +74,7 @@ describe('"Call next"', () => {
 
     await pressControl(/^Call next/);
 
-    expect(listRequests(services, 'callNextTicket')).toMatchObject([{ unit_id: UNIT_ID, service_point_id: 'room-2' }]);
+    expect(getCallInputs(services, 'callNextTicket')).toMatchObject([{ unit_id: UNIT_ID, service_point_id: 'room-2' }]);
     expect(services.device.playHaptic).toHaveBeenLastCalledWith('success');
   });
 
@@ -90,7 +85,7 @@ describe('"Call next"', () => {
     await act(async () => jest.advanceTimersByTime(200));
     await pressControl(/^Call next/);
 
-    expect(listRequests(services, 'callNextTicket')).toHaveLength(1);
+    expect(getCallInputs(services, 'callNextTicket')).toHaveLength(1);
   });
 
   test('makes a second call for a tap one second later', async () => {
@@ -100,7 +95,7 @@ describe('"Call next"', () => {
     await act(async () => jest.advanceTimersByTime(1_000));
     await pressControl(/^Call next/);
 
-    expect(new Set(listRequests(services, 'callNextTicket').map((input) => input.request_id)).size).toBe(2);
+    expect(new Set(getCallInputs(services, 'callNextTicket').map((input) => input.request_id)).size).toBe(2);
   });
 
   test('reports a network failure and retries with the same request_id', async () => {
@@ -110,7 +105,7 @@ describe('"Call next"', () => {
 
     await pressControl(/^Call next/);
 
-    const [firstInput, secondInput] = listRequests(services, 'callNextTicket');
+    const [firstInput, secondInput] = getCallInputs(services, 'callNextTicket');
     expect(secondInput).toEqual(firstInput);
   });
 });
@@ -125,7 +120,7 @@ describe('a current ticket', () => {
 
     await pressControl(label);
 
-    expect(listRequests(services, name)).toMatchObject([{ ticket_id: 'A01', ...expectedFields }]);
+    expect(getCallInputs(services, name)).toMatchObject([{ ticket_id: 'A01', ...expectedFields }]);
   });
 
   test('a double tap on "Start service" does not also finish the service', async () => {
@@ -135,7 +130,7 @@ describe('a current ticket', () => {
 
     await pressControl('Done');
 
-    expect(listRequests(services, 'updateTicketStatus')).toHaveLength(1);
+    expect(getCallInputs(services, 'updateTicketStatus')).toHaveLength(1);
   });
 
   test('disables the no-show before the third call', async () => {
@@ -161,7 +156,7 @@ describe('a current ticket', () => {
 
     await pressControl('Recall');
 
-    expect(listRequests(services, 'recallTicket')).toMatchObject([{ service_point_id: 'room-1' }]);
+    expect(getCallInputs(services, 'recallTicket')).toMatchObject([{ service_point_id: 'room-1' }]);
   });
 
   test('of another room is listed without a card', async () => {

@@ -3,7 +3,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { MissingSettingsScreen } from './missing-settings-screen';
 
-test('names each missing setting', () => {
+test('names each missing setting', async () => {
   render(
     <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>
       <MissingSettingsScreen missingNames={['FIREBASE_API_KEY', 'FIREBASE_PROJECT_ID']} />

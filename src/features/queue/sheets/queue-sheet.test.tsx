@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { AppError } from '@/domain/app-error';
 
 import { UNIT_ID } from '../../../../tests/support/fake-services';
-import { listRequests, pressControl, renderQueue, TICKET_RESULT } from '../../../../tests/support/render-queue';
+import { pressControl, renderQueue, TICKET_RESULT } from '../../../../tests/support/render-queue';
+import { changeText, getCallInputs } from '../../../../tests/support/screen-actions';
 
 const WAITING = { code: 'A01', customer_name: 'Maria Santos' };
 const NAME_LABEL = 'Customer name (optional)';
@@ -12,10 +13,6 @@ const returnTicketResult = () => TICKET_RESULT;
 
 function buildRefusal(reason, params) {
   return () => Promise.reject(new AppError(reason, 'Simulated refusal', params));
-}
-
-function typeText(label, text) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 describe('a new ticket', () => {
@@ -33,8 +30,8 @@ describe('a new ticket', () => {
 
   test('sends the normalized fields', async () => {
     const services = await openNewTicketSheet({ handlers: { createTicket: returnTicketResult } });
-    await typeText(NAME_LABEL, ' Lucía  Fernández ');
-    await typeText('Ticket code', ' xpto-1 ');
+    await changeText(NAME_LABEL, ' Lucía  Fernández ');
+    await changeText('Ticket code', ' xpto-1 ');
     await pressControl('Priority', 'radio');
     await pressControl(/^Needs assistance/, 'switch');
     await pressControl(/Any room/);
@@ -42,7 +39,7 @@ describe('a new ticket', () => {
 
     await pressControl('Add to queue');
 
-    expect(listRequests(services, 'createTicket')).toMatchObject([
+    expect(getCallInputs(services, 'createTicket')).toMatchObject([
       {
         customer_name: 'Lucía Fernández',
         code: 'XPTO1',
@@ -55,7 +52,7 @@ describe('a new ticket', () => {
 
   test('shows the assigned code, then an empty form for the next customer', async () => {
     await openNewTicketSheet({ handlers: { createTicket: returnTicketResult } });
-    await typeText(NAME_LABEL, 'Lucía');
+    await changeText(NAME_LABEL, 'Lucía');
     await pressControl('Add to queue');
     expect(await screen.findByText('A01')).toBeOnTheScreen();
 
@@ -69,12 +66,12 @@ describe('a new ticket', () => {
     ['Ticket code', 'A#1', 'Use up to 8 letters or digits'],
   ])('names the problem of an invalid "%s" and sends nothing', async (label, text, expectedMessage) => {
     const services = await openNewTicketSheet();
-    await typeText(label, text);
+    await changeText(label, text);
 
     await pressControl('Add to queue');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-    expect(listRequests(services, 'createTicket')).toEqual([]);
+    expect(getCallInputs(services, 'createTicket')).toEqual([]);
   });
 
   test('reports a duplicate code once', async () => {
@@ -87,13 +84,13 @@ describe('a new ticket', () => {
 
   test('keeps the typed name after a network failure and retries with the same request_id', async () => {
     const services = await openNewTicketSheet();
-    await typeText(NAME_LABEL, 'Lucía');
+    await changeText(NAME_LABEL, 'Lucía');
     await pressControl('Add to queue');
     await screen.findByText('No connection – retry');
 
     await pressControl('Add to queue');
 
-    const [firstInput, secondInput] = listRequests(services, 'createTicket');
+    const [firstInput, secondInput] = getCallInputs(services, 'createTicket');
     expect(secondInput).toMatchObject({ customer_name: 'Lucía', request_id: firstInput.request_id });
   });
 
@@ -107,7 +104,7 @@ describe('a new ticket', () => {
 
   test('asks before discarding a typed name', async () => {
     await openNewTicketSheet();
-    await typeText(NAME_LABEL, 'Lucía');
+    await changeText(NAME_LABEL, 'Lucía');
 
     await pressControl('Close');
     await pressControl('Keep editing');
@@ -136,17 +133,17 @@ describe('a waiting ticket', () => {
 
     await pressControl('Move to the front');
 
-    expect(listRequests(services, 'updateTicket')).toMatchObject([{ ticket_id: 'A01', move_to_front: true }]);
+    expect(getCallInputs(services, 'updateTicket')).toMatchObject([{ ticket_id: 'A01', move_to_front: true }]);
   });
 
   test('an edit sends only the changed field', async () => {
     const services = await openActions({ updateTicket: returnTicketResult });
     await pressControl(/^Edit ticket/);
-    await typeText(NAME_LABEL, 'Maria Souza');
+    await changeText(NAME_LABEL, 'Maria Souza');
 
     await pressControl('Save');
 
-    expect(listRequests(services, 'updateTicket')).toEqual([
+    expect(getCallInputs(services, 'updateTicket')).toEqual([
       { request_id: expect.any(String), unit_id: UNIT_ID, ticket_id: 'A01', customer_name: 'Maria Souza' },
     ]);
   });
@@ -154,11 +151,11 @@ describe('a waiting ticket', () => {
   test('is cancelled only after a confirmation', async () => {
     const services = await openActions({ updateTicketStatus: returnTicketResult });
     await pressControl('Cancel ticket');
-    expect(listRequests(services, 'updateTicketStatus')).toEqual([]);
+    expect(getCallInputs(services, 'updateTicketStatus')).toEqual([]);
 
     await pressControl('Cancel ticket');
 
-    expect(listRequests(services, 'updateTicketStatus')).toMatchObject([{ ticket_id: 'A01', status: 'cancelled' }]);
+    expect(getCallInputs(services, 'updateTicketStatus')).toMatchObject([{ ticket_id: 'A01', status: 'cancelled' }]);
   });
 });
 
@@ -170,7 +167,7 @@ test('forwards a ticket in service to the chosen room', async () => {
 
   await pressControl('Forward A01');
 
-  expect(listRequests(services, 'requeueTicket')).toMatchObject([{ ticket_id: 'A01', service_point_id: 'room-2' }]);
+  expect(getCallInputs(services, 'requeueTicket')).toMatchObject([{ ticket_id: 'A01', service_point_id: 'room-2' }]);
 });
 
 describe('the notice', () => {
@@ -179,11 +176,11 @@ describe('the notice', () => {
   test('is saved from the header', async () => {
     const services = await renderQueue({ handlers });
     await pressControl('Notice on the TV');
-    await typeText('Notice', 'Back at 14:00');
+    await changeText('Notice', 'Back at 14:00');
 
     await pressControl('Show on the TV');
 
-    expect(listRequests(services, 'saveNotice')).toEqual([{ unit_id: UNIT_ID, notice_text: 'Back at 14:00' }]);
+    expect(getCallInputs(services, 'saveNotice')).toEqual([{ unit_id: UNIT_ID, notice_text: 'Back at 14:00' }]);
   });
 
   test('is cleared from its banner', async () => {
@@ -195,6 +192,6 @@ describe('the notice', () => {
 
     await pressControl('Clear notice');
 
-    expect(listRequests(services, 'saveNotice')).toEqual([{ unit_id: UNIT_ID, notice_text: '' }]);
+    expect(getCallInputs(services, 'saveNotice')).toEqual([{ unit_id: UNIT_ID, notice_text: '' }]);
   });
 });
