@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { SegmentedControl } from '@/components/segmented-control';
@@ -32,7 +32,6 @@ function ReportContent({ unit, dayCount }: { unit: Unit; dayCount: ReportDayCoun
 
   return (
     <ScrollView
-      style={styles.scrollView}
       contentContainerStyle={styles.content}
       refreshControl={
         <RefreshControl refreshing={isPullRefreshing} onRefresh={refreshOnPull} tintColor={colors.textSecondary} />
@@ -67,12 +66,14 @@ export function ReportsScreen() {
     >
       {(unit) => (
         <>
-          <SegmentedControl
-            label={t('reports.period')}
-            options={periodOptions}
-            value={dayCount}
-            onChange={setDayCount}
-          />
+          <View style={styles.period}>
+            <SegmentedControl
+              label={t('reports.period')}
+              options={periodOptions}
+              value={dayCount}
+              onChange={setDayCount}
+            />
+          </View>
           <ReportContent unit={unit} dayCount={dayCount} />
         </>
       )}
@@ -81,6 +82,6 @@ export function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginTop: spacing.md },
+  period: { paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
 });

@@ -10,7 +10,7 @@ test('names each missing setting', async () => {
     </SafeAreaInsetsContext>,
   );
 
-  expect(screen.getAllByText(/^FIREBASE_/).map((text) => text.props.children)).toEqual([
+  expect((await screen.findAllByText(/^FIREBASE_/)).map((text) => text.props.children)).toEqual([
     'FIREBASE_API_KEY',
     'FIREBASE_PROJECT_ID',
   ]);
