@@ -26,7 +26,7 @@ async function addNoShow({ unit, room1, unitKeys }, content) {
 }
 
 testEachVariant('History and Reports', async ({ t, content, openApp }) => {
-  const organisation = await createOrganisationWithHistory({ dayCount: 30, ticketsPerDay: 60 });
+  const organisation = await createOrganisationWithHistory({ dayCount: 30, ticketsPerDay: 30 });
   await addNoShow(organisation, content);
   const { page, pressButton, selectOption, selectTab, fillField, captureScreen, captureState } = await openApp({
     user: organisation.admin,
