@@ -10,9 +10,22 @@ import {
 import { clearEmulators } from '../support/clear-emulators';
 import { waitUntilLive } from '../support/display-page';
 import { expect, test, VIEWPORTS } from '../support/e2e-fixtures';
+import { warmFunctionsBeforeAll } from '../support/warm-functions';
 
 const OWNER = { email: 'owner@harbour.test', password: 'owner-password' };
 const OPERATOR = { email: 'operator@harbour.test', password: 'operator-password' };
+
+warmFunctionsBeforeAll([
+  'createOrganisation',
+  'saveUnit',
+  'saveServicePoint',
+  'inviteStaffUser',
+  'deviceCodeStart',
+  'deviceCodeStatus',
+  'approveDeviceCode',
+  'createTicket',
+  'callNextTicket',
+]);
 
 test('an empty project reaches a calling TV through the screens alone', async ({ openPhone, openTv }) => {
   await clearEmulators();

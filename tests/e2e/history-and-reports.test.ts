@@ -4,8 +4,11 @@ import { expect, test } from '../support/e2e-fixtures';
 import { getMiddayTimezone } from '../support/midday-timezone';
 import { addTicket, callNewTicket, runQueueAction } from '../support/queue-actions';
 import { createTestOrganisation, updateStoredDocument } from '../support/test-organisation';
+import { warmFunctionsBeforeAll } from '../support/warm-functions';
 
 const createMiddayOrganisation = () => createTestOrganisation({ unit: { timezone: getMiddayTimezone() } });
+
+warmFunctionsBeforeAll(['requeueTicket', 'getReport']);
 
 test('an operator brings a cancelled ticket back from History', async ({ openPhone }) => {
   const organisation = await createMiddayOrganisation();

@@ -4,8 +4,11 @@ import { getField, pressButton } from '../support/auth-flows';
 import { openLiveDisplay } from '../support/display-page';
 import { expect, test, VIEWPORTS } from '../support/e2e-fixtures';
 import { readStoredDocument, readStoredDocuments } from '../support/test-organisation';
+import { warmFunctionsBeforeAll } from '../support/warm-functions';
 
 const MAX_TAB_STOP_COUNT = 40;
+
+warmFunctionsBeforeAll(['saveUnitSettings', 'saveServicePoint', 'removeDisplay', 'recordDisplayHeartbeat']);
 
 function openManage(openPhone, organisation, path = '') {
   return openPhone({ user: organisation.admin, path: `/manage${path}`, viewport: VIEWPORTS.desktop });
@@ -90,6 +93,7 @@ test.describe("the browser's Back with an unsaved edit", () => {
     await page.getByRole('button', { name: /^Test Clinic/ }).click();
     await page.getByRole('button', { name: 'Calls and voice' }).click();
     await getField(page, 'Spoken phrase').fill('{code} {room}');
+    await expect(page.getByText('13 / 200')).toBeVisible();
     // `page.goBack` would wait for a navigation that the app cancels.
     await page.evaluate(() => history.back());
     return page;
