@@ -16,6 +16,8 @@ export interface SheetProps {
   subtitle?: string;
   /** Called by the close button, the backdrop, Android Back and Escape. */
   onClose: () => void;
+  /** Focus a field here if this sheet replaces another, whose closing would take the focus back from `autoFocus`. */
+  onShow?: () => void;
   /** Pass false for content that scrolls by itself, such as a FlatList. The sheet then takes its full height. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -33,7 +35,7 @@ const OPENING_ANIMATION = {
  * iOS presents one Modal at a time per parent, so render a second sheet in place of the first, or inside it if the
  * second always closes by itself: when nested Modals unmount together, the outer one can stay presented.
  */
-export function Sheet({ title, subtitle, onClose, isScrollable = true, children }: SheetProps) {
+export function Sheet({ title, subtitle, onClose, onShow, isScrollable = true, children }: SheetProps) {
   const { t, language } = useLocale();
   const insets = useSafeAreaInsets();
   const isCentered = useWindowClass() !== 'phone';
@@ -44,6 +46,7 @@ export function Sheet({ title, subtitle, onClose, isScrollable = true, children 
       navigationBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <LocaleProvider language={language}>
@@ -64,7 +67,11 @@ export function Sheet({ title, subtitle, onClose, isScrollable = true, children 
                 <AppText role="heading" variant="heading">
                   {title}
                 </AppText>
-                {!!subtitle && <AppText variant="caption">{subtitle}</AppText>}
+                {!!subtitle && (
+                  <AppText variant="caption" style={styles.subtitle}>
+                    {subtitle}
+                  </AppText>
+                )}
               </View>
               <IconButton icon="close" color="textSecondary" label={t('common.close')} onPress={onClose} />
             </View>
@@ -99,10 +106,18 @@ const styles = StyleSheet.create({
     borderTopEndRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  dialog: { width: 460, maxHeight: 720, marginBottom: spacing.xl, borderRadius: radii.sheet },
+  dialog: {
+    width: 460,
+    maxHeight: 720,
+    marginBottom: spacing.xl,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   fullHeight: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: spacing.sm, paddingEnd: spacing.xs },
   titles: { flex: 1, gap: spacing.xs, paddingStart: spacing.lg, paddingTop: spacing.md },
+  subtitle: { paddingBottom: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   rows: { marginHorizontal: -spacing.lg },
 });

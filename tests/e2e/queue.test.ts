@@ -1,9 +1,22 @@
 import { MINUTE_MS } from '@/domain/unit-time';
 
 import { openLiveDisplay, skipOverlay } from '../support/display-page';
-import { expect, test, VIEWPORTS } from '../support/e2e-fixtures';
+import { expect, test as appTest, VIEWPORTS } from '../support/e2e-fixtures';
+import { getMiddayTimezone } from '../support/midday-timezone';
 import { seedTicket, seedTickets } from '../support/queue-actions';
 import { readQueue } from '../support/queue-assertions';
+import { createTestOrganisation } from '../support/test-organisation';
+import { warmFunctionsBeforeAll } from '../support/warm-functions';
+
+/** No ticket is from an earlier local day, and the overlay lasts until `skipOverlay`. */
+const test = appTest.extend({
+  organisation: async ({}, use) =>
+    use(
+      await createTestOrganisation({ unit: { timezone: getMiddayTimezone() }, unitSettings: { overlay_seconds: 30 } }),
+    ),
+});
+
+warmFunctionsBeforeAll(['createTicket', 'callNextTicket', 'updateTicketStatus', 'requeueTicket']);
 
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last();
@@ -84,6 +97,16 @@ test('a retry after a lost response makes no second call', async ({ organisation
   await Promise.all([phone.waitForResponse('**/callNextTicket'), pressButton(phone, 'Call next · S2')]);
 
   expect((await readQueue(organisation)).events).toMatchObject([{ ticket_code: 'S1' }]);
+});
+
+test('"Edit ticket" focuses the name field', async ({ organisation, openPhone }) => {
+  await seedTicket(organisation, 'waiting', { code: 'W1' });
+  const phone = await openPhone({ user: organisation.operator });
+  await pressButton(phone, /^W1,/);
+
+  await pressButton(phone, /^Edit ticket/);
+
+  await expect(phone.getByLabel('Customer name')).toBeFocused();
 });
 
 test('a tablet shows the waiting list beside the current ticket', async ({ organisation, openPhone }) => {

@@ -5,6 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Button, LinkButton } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { FormTextField } from '@/components/form-text-field';
+import { LargeCode } from '@/components/large-code';
 import { ListGroup } from '@/components/list';
 import { FormScreen } from '@/components/screen';
 import { SelectRow } from '@/components/select-row';
@@ -67,7 +68,7 @@ function PairTvForm({ initialCode, units, initialUnitId, onPaired }: PairTvFormP
         autoComplete="off"
         autoCorrect={false}
         autoFocus={!initialCode}
-        returnKeyType="next"
+        enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('name')}
       />
@@ -77,7 +78,7 @@ function PairTvForm({ initialCode, units, initialUnitId, onPaired }: PairTvFormP
         label={t('pairing.form.name')}
         hint={t('pairing.form.nameHint')}
         selectTextOnFocus
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
       <ListGroup>
@@ -103,9 +104,7 @@ function PairTvForm({ initialCode, units, initialUnitId, onPaired }: PairTvFormP
           onConfirm={() => confirmApproval(pendingApproval)}
           onClose={() => setPendingApproval(null)}
         >
-          <AppText variant="hero" color="accent" isCentered numberOfLines={1} adjustsFontSizeToFit>
-            {formatDeviceCode(pendingApproval.code)}
-          </AppText>
+          <LargeCode code={formatDeviceCode(pendingApproval.code)} />
         </ConfirmSheet>
       )}
     </>

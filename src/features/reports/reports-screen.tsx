@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { SegmentedControl } from '@/components/segmented-control';
@@ -66,12 +66,14 @@ export function ReportsScreen() {
     >
       {(unit) => (
         <>
-          <SegmentedControl
-            label={t('reports.period')}
-            options={periodOptions}
-            value={dayCount}
-            onChange={setDayCount}
-          />
+          <View style={styles.period}>
+            <SegmentedControl
+              label={t('reports.period')}
+              options={periodOptions}
+              value={dayCount}
+              onChange={setDayCount}
+            />
+          </View>
           <ReportContent unit={unit} dayCount={dayCount} />
         </>
       )}
@@ -80,5 +82,6 @@ export function ReportsScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  period: { paddingBottom: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
 });

@@ -5,6 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { FormSheet } from '@/components/form-sheet';
 import { FormTextField } from '@/components/form-text-field';
+import { LargeCode } from '@/components/large-code';
 import { Sheet } from '@/components/sheet';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { getErrorReason } from '@/domain/app-error';
@@ -27,9 +28,6 @@ const EMPTY_VALUES: TicketFormValues = {
   service_point_id: null,
 };
 
-/** Up to this length a code fits a narrow phone at the large size. */
-const MAX_LARGE_CODE_LENGTH = 3;
-
 /** Returns the code that the server would assign now, or undefined while `queueStates` is loading. */
 function useAutomaticCode({ unit, settings, waitingTickets, currentTickets }: QueueView): string | undefined {
   const state = useLiveDocument('queueStates', unit.id).data;
@@ -43,16 +41,7 @@ function AddedTicket({ code, customerName }: { code: string; customerName: strin
   const { t } = useLocale();
   return (
     <View accessible role="alert" style={styles.addedTicket}>
-      <AppText
-        variant="hero"
-        color="accent"
-        isCentered
-        adjustsFontSizeToFit
-        numberOfLines={1}
-        style={code.length <= MAX_LARGE_CODE_LENGTH ? styles.shortCode : styles.longCode}
-      >
-        {code}
-      </AppText>
+      <LargeCode code={code} />
       {customerName !== '' && (
         <AppText variant="heading" isCentered>
           {customerName}
@@ -69,8 +58,8 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
   const { t } = useLocale();
   const createTicket = useQueueAction('createTicket');
   const automaticCode = useAutomaticCode(view);
-  const { control, handleSubmit, formState, setError, reset } = useSchemaForm(ticketFormSchema, EMPTY_VALUES);
-  const [added, setAdded] = useState<{ code: string; customerName: string } | null>(null);
+  const { control, handleSubmit, formState, setError, setFocus, reset } = useSchemaForm(ticketFormSchema, EMPTY_VALUES);
+  const [addedTicket, setAddedTicket] = useState<{ code: string; customerName: string } | null>(null);
   const isCodeError = (error: unknown) => getErrorReason(error) === 'duplicate_code';
 
   const submitForm = handleSubmit((values) =>
@@ -78,7 +67,7 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
       { ...values, unit_id: view.unit.id },
       {
         onSuccess({ code }) {
-          setAdded({ code, customerName: values.customer_name });
+          setAddedTicket({ code, customerName: values.customer_name });
           reset();
         },
         onError(error) {
@@ -88,11 +77,11 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
     ),
   );
 
-  if (added) {
+  if (addedTicket) {
     return (
       <Sheet title={t('queue.form.addedTitle')} onClose={onClose}>
-        <AddedTicket {...added} />
-        <Button label={t('queue.form.addAnother')} variant="outline" icon="add" onPress={() => setAdded(null)} />
+        <AddedTicket {...addedTicket} />
+        <Button label={t('queue.form.addAnother')} variant="outline" icon="add" onPress={() => setAddedTicket(null)} />
         {/* It replaces the submit button, so a double tap would close the sheet before the code is read. */}
         <Button label={t('common.done')} disabled={createTicket.isPending} onPress={onClose} />
       </Sheet>
@@ -104,6 +93,7 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
       submitLabel={t('queue.form.add')}
       hasEdits={formState.isDirty}
       mutation={{ ...createTicket, error: isCodeError(createTicket.error) ? null : createTicket.error }}
+      onShow={() => setFocus('customer_name')}
       onSubmit={submitForm}
       onClose={onClose}
     >
@@ -119,13 +109,11 @@ export function NewTicketSheet({ view, onClose }: { view: QueueView; onClose: ()
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      <TicketOptionFields control={control} view={view} isWaiting />
+      <TicketOptionFields control={control} view={view} isWaiting isSaving={createTicket.isPending} />
     </FormSheet>
   );
 }
 
 const styles = StyleSheet.create({
   addedTicket: { gap: spacing.sm, paddingVertical: spacing.lg },
-  shortCode: { fontSize: 104, lineHeight: 120 },
-  longCode: { fontSize: 56, lineHeight: 72 },
 });
