@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { initializeFirestore } from 'firebase/firestore';
+import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache } from 'firebase/firestore';
 
 import type { FirebaseServices } from '../services';
 import { createAuthService } from './auth-service';
@@ -20,7 +20,12 @@ export function createFirebaseServices(
   configureAuth?.(firebaseAuth);
 
   const firestoreUrl = new URL(settings.firestoreOrigin);
-  const firestore = initializeFirestore(app, { host: firestoreUrl.host, ssl: firestoreUrl.protocol === 'https:' });
+  const firestore = initializeFirestore(app, {
+    host: firestoreUrl.host,
+    ssl: firestoreUrl.protocol === 'https:',
+    // The default cache keeps up to 40 MB of documents that no listener needs, names included, so the heap grows with each call.
+    localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+  });
 
   const auth = createAuthService(firebaseAuth);
   return {
