@@ -55,7 +55,7 @@ for (const { language, t } of DISPLAY_LOCALES) {
 
   test(`the restart notice in ${language}`, async ({ organisation, openTv }) => {
     await updateStoredDocument('unitSettings', organisation.unit.id, { language });
-    const { page } = await openLiveDisplay(openTv, organisation, { locale: language });
+    const { page } = await openLiveDisplay(openTv, organisation);
     await page.evaluate(injectRenderError);
     await seedWaitingTickets(organisation, [{}]);
     await expect(page.getByText(t('display.restart.title'))).toBeVisible();

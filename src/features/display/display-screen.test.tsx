@@ -4,10 +4,16 @@ import { screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
+import { getLocale } from '@/i18n';
 import * as timeFormat from '@/time-format';
 
 import { emitKeyEvent, getFocusedLabel, holdOk, pressBack, selectControl } from '../../../tests/support/native-remote';
-import { advanceTime, renderDisplay, saveCallEvent } from '../../../tests/support/render-display';
+import {
+  advanceTime,
+  createDisplayServices,
+  renderDisplay,
+  saveCallEvent,
+} from '../../../tests/support/render-display';
 
 const BOARD_LABEL = 'Queue display. Hold OK for Settings.';
 
@@ -133,18 +139,35 @@ test('plays a call over a dialog and then returns focus to it', async () => {
   expect(getFocusedLabel()).toBe('Stay');
 });
 
-test('restarts by itself after a render error', async () => {
-  await renderDisplay();
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const formatClockTime = jest.spyOn(timeFormat, 'formatClockTime').mockImplementation(() => {
-    throw new Error('Simulated render error');
+describe('after a render error', () => {
+  /** Makes the clock throw at its next render. Returns the function that removes the error. */
+  async function injectRenderError() {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const formatClockTime = jest.spyOn(timeFormat, 'formatClockTime').mockImplementation(() => {
+      throw new Error('Simulated render error');
+    });
+    await advanceTime(60_000);
+    return () => formatClockTime.mockRestore();
+  }
+
+  afterEach(() => [console.error, timeFormat.formatClockTime].forEach((spy) => spy.mockRestore?.()));
+
+  test('restarts by itself', async () => {
+    await renderDisplay();
+    const removeRenderError = await injectRenderError();
+    expect(screen.getByText('Back in a moment')).toBeOnTheScreen();
+
+    removeRenderError();
+    await advanceTime(5_000);
+
+    expect(await screen.findByText('Riverside Clinic')).toBeOnTheScreen();
   });
-  await advanceTime(60_000);
-  expect(screen.getByText('Back in a moment')).toBeOnTheScreen();
 
-  formatClockTime.mockRestore();
-  await advanceTime(5_000);
+  test("shows the notice in the unit's language", async () => {
+    await renderDisplay(createDisplayServices({ unitSettings: { language: 'fr' } }));
 
-  expect(await screen.findByText('Riverside Clinic')).toBeOnTheScreen();
-  consoleError.mockRestore();
+    await injectRenderError();
+
+    expect(screen.getByText(getLocale('fr').t('display.restart.title'))).toBeOnTheScreen();
+  });
 });

@@ -11,6 +11,7 @@ import { TvDialog } from '@/components/tv/tv-dialog';
 import { TvPressable } from '@/components/tv/tv-pressable';
 import { useIsMotionReduced } from '@/components/tv/use-is-motion-reduced';
 import { useBackHandler, useRemoteKeys } from '@/components/tv/use-remote-control';
+import type { Language } from '@/domain/languages';
 import { CallOverlay } from '@/features/announcements/call-overlay';
 import { useStaffUser } from '@/features/auth/use-session';
 import { SettingsPanel } from '@/features/display-settings/settings-panel';
@@ -124,11 +125,16 @@ function DisplayLayers({ onClosePreview, onTestCall }: { onClosePreview?: () => 
   );
 }
 
-function RunningDisplay({ unitId, onClosePreview }: DisplayScreenProps) {
+interface RunningDisplayProps extends DisplayScreenProps {
+  onLanguageChange: (language: Language) => void;
+}
+
+function RunningDisplay({ unitId, onClosePreview, onLanguageChange }: RunningDisplayProps) {
   const { org_id: orgId } = useStaffUser();
   const { store, playTestCall } = useDisplayRuntime({ orgId, unitId, isPreview: onClosePreview !== undefined });
-  const deviceLanguage = useLocale().language;
-  const language = useStore(store, (state) => state.settings?.language ?? deviceLanguage);
+  const fallbackLanguage = useLocale().language;
+  const language = useStore(store, (state) => state.settings?.language ?? fallbackLanguage);
+  useEffect(() => onLanguageChange(language), [language, onLanguageChange]);
   return (
     <DisplayStoreContext value={store}>
       <LocaleProvider language={language}>
@@ -140,14 +146,16 @@ function RunningDisplay({ unitId, onClosePreview }: DisplayScreenProps) {
 
 export function DisplayScreen(props: DisplayScreenProps) {
   const { device } = useServices();
+  // The unit's language is also kept outside the boundary, so that the restart notice uses it.
+  const [language, setLanguage] = useState(useLocale().language);
   useEffect(() => device.keepScreenAwake(), [device]);
   return (
-    <>
+    <LocaleProvider language={language}>
       <StatusBar hidden />
       <RestartBoundary key={props.unitId}>
-        <RunningDisplay {...props} />
+        <RunningDisplay {...props} onLanguageChange={setLanguage} />
       </RestartBoundary>
-    </>
+    </LocaleProvider>
   );
 }
 
