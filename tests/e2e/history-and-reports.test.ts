@@ -1,17 +1,14 @@
 import fs from 'node:fs/promises';
 
 import { expect, test } from '../support/e2e-fixtures';
-import { getMiddayTimezone } from '../support/midday-timezone';
 import { addTicket, callNewTicket, runQueueAction } from '../support/queue-actions';
 import { createTestOrganisation, updateStoredDocument } from '../support/test-organisation';
 import { warmFunctionsBeforeAll } from '../support/warm-functions';
 
-const createMiddayOrganisation = () => createTestOrganisation({ unit: { timezone: getMiddayTimezone() } });
-
 warmFunctionsBeforeAll(['requeueTicket', 'getReport']);
 
 test('an operator brings a cancelled ticket back from History', async ({ openPhone }) => {
-  const organisation = await createMiddayOrganisation();
+  const organisation = await createTestOrganisation();
   const { ticket_id } = await addTicket(organisation, { customer_name: 'Inês Ávila' });
   await runQueueAction(organisation, 'updateTicketStatus', { ticket_id, status: 'cancelled' });
   const page = await openPhone({ user: organisation.operator, path: '/history' });
@@ -24,7 +21,7 @@ test('an operator brings a cancelled ticket back from History', async ({ openPho
 });
 
 test('an admin downloads a CSV with a formula label as text and no customer name', async ({ openPhone }) => {
-  const organisation = await createMiddayOrganisation();
+  const organisation = await createTestOrganisation();
   await updateStoredDocument('servicePoints', organisation.room1.id, { label: '=1+1' });
   await callNewTicket(organisation, { customer_name: 'Maria Santos' });
   const page = await openPhone({ user: organisation.admin, path: '/reports' });

@@ -1,20 +1,11 @@
 import { MINUTE_MS } from '@/domain/unit-time';
 
+import { test } from '../support/display-fixtures';
 import { openLiveDisplay, skipOverlay } from '../support/display-page';
-import { expect, test as appTest, VIEWPORTS } from '../support/e2e-fixtures';
-import { getMiddayTimezone } from '../support/midday-timezone';
+import { expect, VIEWPORTS } from '../support/e2e-fixtures';
 import { seedTicket, seedTickets } from '../support/queue-actions';
 import { readQueue } from '../support/queue-assertions';
-import { createTestOrganisation } from '../support/test-organisation';
 import { warmFunctionsBeforeAll } from '../support/warm-functions';
-
-/** No ticket is from an earlier local day, and the overlay lasts until `skipOverlay`. */
-const test = appTest.extend({
-  organisation: async ({}, use) =>
-    use(
-      await createTestOrganisation({ unit: { timezone: getMiddayTimezone() }, unitSettings: { overlay_seconds: 30 } }),
-    ),
-});
 
 warmFunctionsBeforeAll(['createTicket', 'callNextTicket', 'updateTicketStatus', 'requeueTicket']);
 

@@ -3,7 +3,6 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/unit-time';
 import { waitUntilLive } from '../support/display-page';
 import { expect } from '../support/e2e-fixtures';
 import { test as proxyTest } from '../support/fault-proxy';
-import { getMiddayTimezone } from '../support/midday-timezone';
 import { openProxiedDisplay, parseSpokenCode } from '../support/proxied-display';
 import { addTicket, callTicket } from '../support/queue-actions';
 import { seedWaitingTickets } from '../support/seed-display';
@@ -13,10 +12,7 @@ import { createTestOrganisation, updateStoredDocument } from '../support/test-or
 const OFFLINE_TEXT = 'Offline – showing last data';
 
 const test = proxyTest.extend({
-  organisation: async ({}, use) =>
-    use(
-      await createTestOrganisation({ unit: { timezone: getMiddayTimezone() }, unitSettings: { overlay_seconds: 5 } }),
-    ),
+  organisation: async ({}, use) => use(await createTestOrganisation({ unitSettings: { overlay_seconds: 5 } })),
   openDisplay: ({ openTv, organisation, faultProxy }, use) =>
     use((options) => openProxiedDisplay({ openTv, organisation, faultProxy }, options)),
 });

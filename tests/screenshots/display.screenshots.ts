@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@/domain/unit-time';
 import { startSampleFeed } from '../../dev/sample-feed';
 import { openLiveDisplay, skipOverlay, waitUntilLive } from '../support/display-page';
 import { expect, test, VIEWPORTS } from '../support/e2e-fixtures';
-import { getMiddayTimezone } from '../support/midday-timezone';
+import { getTimezoneAtHour } from '../support/timezone-at-hour';
 import { createRemoteDriver } from '../support/remote-driver';
 import { seedCalls, seedWaitingTickets } from '../support/seed-display';
 import { createEmptyTestOrganisation, createTestOrganisation, emulatorAdmin } from '../support/test-organisation';
@@ -81,7 +81,7 @@ function buildCalls({ names, rooms, codes }, sequences) {
 async function createBusyOrganisation(language) {
   const { unitName, names, codes, notice = '', template = '' } = SAMPLES[language];
   const organisation = await createTestOrganisation({
-    unit: { name: unitName, timezone: getMiddayTimezone(10) },
+    unit: { name: unitName, timezone: getTimezoneAtHour(10) },
     unitSettings: { language, notice_text: notice, phrase_template: template, overlay_seconds: 30 },
   });
   const tickets = Array.from({ length: 17 }, (_, index) => ({

@@ -9,7 +9,7 @@ import {
 import { testEachVariant } from './staff-variants';
 
 async function createPopulatedOrganisation({ unitName, staffName, roomLabel }) {
-  const organisation = await createTestOrganisation({ unit: { name: unitName } });
+  const organisation = await createTestOrganisation({ unit: { name: unitName, timezone: 'Europe/Lisbon' } });
   const { id: org_id, unitKeys, operator, display } = organisation;
   await updateStoredDocument('staffUsers', operator.id, { name: staffName });
   await updateStoredDocument('servicePoints', organisation.room1.id, { label: roomLabel });

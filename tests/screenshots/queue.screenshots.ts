@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@/domain/unit-time';
 
 import { expect } from '../support/e2e-fixtures';
-import { getMiddayTimezone } from '../support/midday-timezone';
 import { seedTicket, seedTickets } from '../support/queue-actions';
 import { createTestOrganisation, emulatorAdmin, updateStoredDocument } from '../support/test-organisation';
 import { testEachVariant } from './staff-variants';
@@ -14,7 +13,7 @@ const getMinutesAgoMs = (minutes) => Date.now() - minutes * MINUTE_MS;
 
 async function createBusyClinic(content, calledFields = {}) {
   const organisation = await createTestOrganisation({
-    unit: { name: content.unitName, timezone: getMiddayTimezone() },
+    unit: { name: content.unitName },
   });
   await updateStoredDocument('servicePoints', organisation.room1.id, { label: content.roomLabel });
   const waitingFields = Array.from({ length: 17 }, (_, index) => ({

@@ -1,5 +1,5 @@
 import { buildTicketHistory } from '../../dev/seed/ticket-history';
-import { getMiddayTimezone } from './midday-timezone';
+import { getTimezoneAtHour } from './timezone-at-hour';
 import { createTestOrganisation, emulatorAdmin } from './test-organisation';
 
 /**
@@ -7,7 +7,7 @@ import { createTestOrganisation, emulatorAdmin } from './test-organisation';
  * that today is a full day. Call events are written for today only.
  */
 export async function createOrganisationWithHistory({ dayCount, ticketsPerDay }) {
-  const unit = { name: 'Riverside Clinic', timezone: getMiddayTimezone(21) };
+  const unit = { name: 'Riverside Clinic', timezone: getTimezoneAtHour(21) };
   const organisation = await createTestOrganisation({ unit });
   const [counter] = await emulatorAdmin.writeDocuments('servicePoints', [
     { ...organisation.unitKeys, label: 'Counter 1', kind: 'counter', active: true },

@@ -1,6 +1,5 @@
 import { createFakeServices, UNIT_KEYS } from './fake-services';
 import { renderApp } from './render-app';
-import { pressControl as pressByRole } from './screen-actions';
 
 export const TICKET_RESULT = { ticket_id: 'A01', code: 'A01' };
 
@@ -17,9 +16,4 @@ export async function renderQueue({ tickets = [], prepare, ...options } = {}) {
   prepare?.(services);
   await renderApp(services, '/queue');
   return services;
-}
-
-/** Presses the last control named `name`, by default a button. */
-export function pressControl(name, role = 'button') {
-  return pressByRole(role, name);
 }

@@ -6,6 +6,10 @@ export async function pressControl(role, name) {
   await act(async () => fireEvent.press(controls.at(-1)));
 }
 
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
 export async function changeText(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));

@@ -5,7 +5,7 @@ import { createFunctionsService } from '@/services/firebase/functions-service';
 
 import { getFunctionsBaseUrl } from '../../dev/emulators/addresses';
 import { connectEmulatorAdmin } from '../../dev/seed/emulator-admin';
-import { getMiddayTimezone } from './midday-timezone';
+import { getTimezoneAtHour } from './timezone-at-hour';
 import { testOrigins, testPorts } from './test-ports';
 
 export const TEST_PASSWORD = 'secret12';
@@ -63,7 +63,7 @@ export async function createEmptyTestOrganisation() {
 export async function createTestOrganisation({ unit: unitFields = {}, unitSettings = {} } = {}) {
   const organisation = await createEmptyTestOrganisation();
   const unit = await emulatorAdmin.createUnit(
-    { org_id: organisation.id, name: 'Test Clinic', city: 'Lisbon', timezone: getMiddayTimezone(), ...unitFields },
+    { org_id: organisation.id, name: 'Test Clinic', city: 'Lisbon', timezone: getTimezoneAtHour(12), ...unitFields },
     unitSettings,
   );
   const unitKeys = { org_id: organisation.id, unit_id: unit.id };

@@ -5,7 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Button, LinkButton } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { FormTextField } from '@/components/form-text-field';
-import { LargeCode } from '@/components/large-code';
+import { FittedCode } from '@/components/fitted-code';
 import { ListGroup } from '@/components/list';
 import { FormScreen } from '@/components/screen';
 import { SelectRow } from '@/components/select-row';
@@ -104,7 +104,7 @@ function PairTvForm({ initialCode, units, initialUnitId, onPaired }: PairTvFormP
           onConfirm={() => confirmApproval(pendingApproval)}
           onClose={() => setPendingApproval(null)}
         >
-          <LargeCode code={formatDeviceCode(pendingApproval.code)} />
+          <FittedCode code={formatDeviceCode(pendingApproval.code)} />
         </ConfirmSheet>
       )}
     </>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
-import { LargeCode } from '@/components/large-code';
+import { FittedCode } from '@/components/fitted-code';
 import { FormScreen } from '@/components/screen';
 import { EmptyState, LoadingState } from '@/components/state-views';
 import { formatDeviceCode } from '@/domain/device-code';
@@ -26,7 +26,7 @@ function DeviceCode({ state }: { state: PairingState & { status: 'waiting' } }) 
         <AppText color="textSecondary" isCentered style={styles.instructions}>
           {t('pairing.instructions')}
         </AppText>
-        <LargeCode testID="device-code" code={formatDeviceCode(state.code)} />
+        <FittedCode testID="device-code" code={formatDeviceCode(state.code)} />
         <AppText variant="caption" color={state.isConnected ? 'textSecondary' : 'warning'} isCentered>
           {statusText}
         </AppText>

@@ -4,8 +4,8 @@ import { AppError } from '@/domain/app-error';
 import { DAY_MS, MINUTE_MS } from '@/domain/unit-time';
 
 import { UNIT_ID, UNIT_KEYS } from '../../../tests/support/fake-services';
-import { pressControl, renderQueue, saveTicket, TICKET_RESULT } from '../../../tests/support/render-queue';
-import { getCallInputs } from '../../../tests/support/screen-actions';
+import { renderQueue, saveTicket, TICKET_RESULT } from '../../../tests/support/render-queue';
+import { getCallInputs, pressButton, pressControl } from '../../../tests/support/screen-actions';
 
 const WAITING = { code: 'A01', customer_name: 'Maria Santos' };
 const CALLED = { ...WAITING, status: 'called', service_point_id: 'room-1', call_count: 1 };
@@ -42,7 +42,7 @@ describe('the waiting list', () => {
 
   test('filters by a name typed without accents', async () => {
     await renderQueue({ tickets: [WAITING, { code: 'A02', customer_name: 'Tomás Ribeiro' }] });
-    await pressControl('Search by name or code');
+    await pressButton('Search by name or code');
 
     fireEvent.changeText(screen.getByPlaceholderText('Search by name or code'), 'tomas');
 
@@ -54,7 +54,7 @@ describe('the waiting list', () => {
     await screen.findByText('Maria Santos');
     await act(async () => services.database.failListeners('tickets', new AppError('network', 'Simulated failure')));
 
-    await pressControl('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('Maria Santos')).toBeOnTheScreen();
   });
@@ -69,10 +69,10 @@ describe('"Call next"', () => {
 
   test('calls from the chosen room, with haptic feedback', async () => {
     const services = await renderQueue({ tickets: [WAITING], handlers: { callNextTicket: returnTicketResult } });
-    await pressControl('Room 01. Change room');
-    await pressControl('Room 02', 'radio');
+    await pressButton('Room 01. Change room');
+    await pressControl('radio', 'Room 02');
 
-    await pressControl(/^Call next/);
+    await pressButton(/^Call next/);
 
     expect(getCallInputs(services, 'callNextTicket')).toMatchObject([{ unit_id: UNIT_ID, service_point_id: 'room-2' }]);
     expect(services.device.playHaptic).toHaveBeenLastCalledWith('success');
@@ -81,9 +81,9 @@ describe('"Call next"', () => {
   test('makes one call for a double tap, even if the response arrives between the taps', async () => {
     const services = await renderQueue({ tickets: [WAITING], handlers: { callNextTicket: returnTicketResult } });
 
-    await pressControl(/^Call next/);
+    await pressButton(/^Call next/);
     await act(async () => jest.advanceTimersByTime(200));
-    await pressControl(/^Call next/);
+    await pressButton(/^Call next/);
 
     expect(getCallInputs(services, 'callNextTicket')).toHaveLength(1);
   });
@@ -91,19 +91,19 @@ describe('"Call next"', () => {
   test('makes a second call for a tap one second later', async () => {
     const services = await renderQueue({ tickets: [WAITING], handlers: { callNextTicket: returnTicketResult } });
 
-    await pressControl(/^Call next/);
+    await pressButton(/^Call next/);
     await act(async () => jest.advanceTimersByTime(1_000));
-    await pressControl(/^Call next/);
+    await pressButton(/^Call next/);
 
     expect(new Set(getCallInputs(services, 'callNextTicket').map((input) => input.request_id)).size).toBe(2);
   });
 
   test('reports a network failure and retries with the same request_id', async () => {
     const services = await renderQueue({ tickets: [WAITING] });
-    await pressControl(/^Call next/);
+    await pressButton(/^Call next/);
     await screen.findByText('No connection – retry');
 
-    await pressControl(/^Call next/);
+    await pressButton(/^Call next/);
 
     const [firstInput, secondInput] = getCallInputs(services, 'callNextTicket');
     expect(secondInput).toEqual(firstInput);
@@ -118,17 +118,17 @@ describe('a current ticket', () => {
   ])('when %s, "%s" sends %s', async (status, label, name, expectedFields) => {
     const services = await renderQueue({ tickets: [{ ...CALLED, status }], handlers: { [name]: returnTicketResult } });
 
-    await pressControl(label);
+    await pressButton(label);
 
     expect(getCallInputs(services, name)).toMatchObject([{ ticket_id: 'A01', ...expectedFields }]);
   });
 
   test('a double tap on "Start service" does not also finish the service', async () => {
     const services = await renderQueue({ tickets: [CALLED], handlers: { updateTicketStatus: returnTicketResult } });
-    await pressControl('Start service');
+    await pressButton('Start service');
     await act(async () => saveTicket(services, { ...CALLED, status: 'in_service' }));
 
-    await pressControl('Done');
+    await pressButton('Done');
 
     expect(getCallInputs(services, 'updateTicketStatus')).toHaveLength(1);
   });
@@ -136,7 +136,7 @@ describe('a current ticket', () => {
   test('disables the no-show before the third call', async () => {
     await renderQueue({ tickets: [{ ...CALLED, call_count: 2 }] });
 
-    await pressControl('More actions for A01');
+    await pressButton('More actions for A01');
 
     expect(screen.getByRole('button', { name: /^No-show/ })).toBeDisabled();
   });
@@ -154,7 +154,7 @@ describe('a current ticket', () => {
       prepare: ({ database }) => database.saveDocument('servicePoints', { id: 'room-2', active: false }),
     });
 
-    await pressControl('Recall');
+    await pressButton('Recall');
 
     expect(getCallInputs(services, 'recallTicket')).toMatchObject([{ service_point_id: 'room-1' }]);
   });
@@ -184,7 +184,7 @@ describe('warnings', () => {
       prepare: (services) => saveHeartbeat(services, { last_seen_at: Date.now(), has_audio: false }),
     });
 
-    await pressControl('No-show');
+    await pressButton('No-show');
 
     expect(screen.getAllByText(/^The TV has no sound/)).toHaveLength(2);
   });
@@ -196,8 +196,8 @@ describe('warnings', () => {
     });
     await screen.findByText('1 ticket is left from an earlier day');
 
-    await pressControl('Clear');
-    await pressControl('Cancel tickets');
+    await pressButton('Clear');
+    await pressButton('Cancel tickets');
 
     expect(await screen.findByText('Tickets cancelled: 1')).toBeOnTheScreen();
   });

@@ -1,7 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { ORG_ID, UNIT_KEYS, USER_ID } from '../../../tests/support/fake-services';
-import { pressControl, renderQueue } from '../../../tests/support/render-queue';
+import { renderQueue } from '../../../tests/support/render-queue';
+import { pressButton, pressControl } from '../../../tests/support/screen-actions';
 
 function saveSecondUnit({ database }) {
   database.saveDocument('units', { id: 'unit-2', org_id: ORG_ID, name: 'West Clinic', timezone: 'UTC' });
@@ -23,9 +24,9 @@ test.each([
 
 test('shows and saves the chosen unit', async () => {
   const services = await renderQueue({ prepare: saveSecondUnit });
-  await pressControl(/Change unit$/);
+  await pressButton(/Change unit$/);
 
-  await pressControl('West Clinic', 'radio');
+  await pressControl('radio', 'West Clinic');
 
   expect(await screen.findByText('West Clinic')).toBeOnTheScreen();
   expect(services.database.getDocument('staffPreferences', USER_ID).unit_id).toBe('unit-2');

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { Banner } from '@/components/banner';
 import { FormSheet } from '@/components/form-sheet';
+import { useCloseWithToast } from '@/components/use-close-with-toast';
 import type { StaffUser } from '@/domain/documents';
 import { useStaffUser } from '@/features/auth/use-session';
 import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
 
-import { useCloseWithToast } from '../shared/use-close-with-toast';
 import { getMemberName } from './member-name';
 import { RoleList } from './role-list';
 

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { SheetRows } from '@/components/sheet';
 import { SwitchRow } from '@/components/switch-row';
+import { useCloseWithToast } from '@/components/use-close-with-toast';
 import type { StaffUser } from '@/domain/documents';
 import { compareLabels } from '@/domain/text';
 import { useStaffUser } from '@/features/auth/use-session';
 import { useLocale } from '@/i18n';
 import { useCallableMutation } from '@/services/hooks/use-callable';
 
-import { useCloseWithToast } from '../shared/use-close-with-toast';
 import { getMemberName } from './member-name';
 
 interface RemoveMemberSheetProps {

@@ -5,7 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { FormSheet } from '@/components/form-sheet';
 import { FormTextField } from '@/components/form-text-field';
-import { LargeCode } from '@/components/large-code';
+import { FittedCode } from '@/components/fitted-code';
 import { Sheet } from '@/components/sheet';
 import { useSchemaForm } from '@/components/use-schema-form';
 import { getErrorReason } from '@/domain/app-error';
@@ -41,7 +41,7 @@ function AddedTicket({ code, customerName }: { code: string; customerName: strin
   const { t } = useLocale();
   return (
     <View accessible role="alert" style={styles.addedTicket}>
-      <LargeCode code={code} />
+      <FittedCode code={code} />
       {customerName !== '' && (
         <AppText variant="heading" isCentered>
           {customerName}

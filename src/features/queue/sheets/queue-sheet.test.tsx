@@ -3,8 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { AppError } from '@/domain/app-error';
 
 import { UNIT_ID } from '../../../../tests/support/fake-services';
-import { pressControl, renderQueue, TICKET_RESULT } from '../../../../tests/support/render-queue';
-import { changeText, getCallInputs } from '../../../../tests/support/screen-actions';
+import { renderQueue, TICKET_RESULT } from '../../../../tests/support/render-queue';
+import { changeText, getCallInputs, pressButton, pressControl } from '../../../../tests/support/screen-actions';
 
 const WAITING = { code: 'A01', customer_name: 'Maria Santos' };
 const NAME_LABEL = 'Customer name (optional)';
@@ -18,7 +18,7 @@ function buildRefusal(reason, params) {
 describe('a new ticket', () => {
   async function openNewTicketSheet(options) {
     const services = await renderQueue(options);
-    await pressControl('Ticket');
+    await pressButton('Ticket');
     return services;
   }
 
@@ -32,12 +32,12 @@ describe('a new ticket', () => {
     const services = await openNewTicketSheet({ handlers: { createTicket: returnTicketResult } });
     await changeText(NAME_LABEL, ' Lucía  Fernández ');
     await changeText('Ticket code', ' xpto-1 ');
-    await pressControl('Priority', 'radio');
-    await pressControl(/^Needs assistance/, 'switch');
-    await pressControl(/Any room/);
-    await pressControl('Room 02', 'radio');
+    await pressControl('radio', 'Priority');
+    await pressControl('switch', /^Needs assistance/);
+    await pressButton(/Any room/);
+    await pressControl('radio', 'Room 02');
 
-    await pressControl('Add to queue');
+    await pressButton('Add to queue');
 
     expect(getCallInputs(services, 'createTicket')).toMatchObject([
       {
@@ -53,10 +53,10 @@ describe('a new ticket', () => {
   test('shows the assigned code, then an empty form for the next customer', async () => {
     await openNewTicketSheet({ handlers: { createTicket: returnTicketResult } });
     await changeText(NAME_LABEL, 'Lucía');
-    await pressControl('Add to queue');
+    await pressButton('Add to queue');
     expect(await screen.findByText('A01')).toBeOnTheScreen();
 
-    await pressControl('Add another');
+    await pressButton('Add another');
 
     expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('');
   });
@@ -68,7 +68,7 @@ describe('a new ticket', () => {
     const services = await openNewTicketSheet();
     await changeText(label, text);
 
-    await pressControl('Add to queue');
+    await pressButton('Add to queue');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(getCallInputs(services, 'createTicket')).toEqual([]);
@@ -77,7 +77,7 @@ describe('a new ticket', () => {
   test('reports a duplicate code once', async () => {
     await openNewTicketSheet({ handlers: { createTicket: buildRefusal('duplicate_code', { code: 'B7' }) } });
 
-    await pressControl('Add to queue');
+    await pressButton('Add to queue');
 
     expect(await screen.findByText('Ticket B7 is already in the queue or being served.')).toBeOnTheScreen();
   });
@@ -85,10 +85,10 @@ describe('a new ticket', () => {
   test('keeps the typed name after a network failure and retries with the same request_id', async () => {
     const services = await openNewTicketSheet();
     await changeText(NAME_LABEL, 'Lucía');
-    await pressControl('Add to queue');
+    await pressButton('Add to queue');
     await screen.findByText('No connection – retry');
 
-    await pressControl('Add to queue');
+    await pressButton('Add to queue');
 
     const [firstInput, secondInput] = getCallInputs(services, 'createTicket');
     expect(secondInput).toMatchObject({ customer_name: 'Lucía', request_id: firstInput.request_id });
@@ -97,7 +97,7 @@ describe('a new ticket', () => {
   test('disables the room picker while the request is pending', async () => {
     await openNewTicketSheet({ handlers: { createTicket: () => new Promise(() => {}) } });
 
-    await pressControl('Add to queue');
+    await pressButton('Add to queue');
 
     expect(screen.getByRole('button', { name: /Any room/ })).toBeDisabled();
   });
@@ -106,8 +106,8 @@ describe('a new ticket', () => {
     await openNewTicketSheet();
     await changeText(NAME_LABEL, 'Lucía');
 
-    await pressControl('Close');
-    await pressControl('Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('Lucía');
   });
@@ -116,14 +116,14 @@ describe('a new ticket', () => {
 describe('a waiting ticket', () => {
   async function openActions(handlers) {
     const services = await renderQueue({ tickets: [WAITING], handlers });
-    await pressControl(/^A01,/);
+    await pressButton(/^A01,/);
     return services;
   }
 
   test('says which room has already called it', async () => {
     await openActions({ callTicket: buildRefusal('ticket_already_called', { code: 'A01', room: 'Room 02' }) });
 
-    await pressControl('Call to Room 01');
+    await pressButton('Call to Room 01');
 
     expect(await screen.findByText('A01 has already been called to Room 02.')).toBeOnTheScreen();
   });
@@ -131,17 +131,17 @@ describe('a waiting ticket', () => {
   test('moves to the front', async () => {
     const services = await openActions({ updateTicket: returnTicketResult });
 
-    await pressControl('Move to the front');
+    await pressButton('Move to the front');
 
     expect(getCallInputs(services, 'updateTicket')).toMatchObject([{ ticket_id: 'A01', move_to_front: true }]);
   });
 
   test('an edit sends only the changed field', async () => {
     const services = await openActions({ updateTicket: returnTicketResult });
-    await pressControl(/^Edit ticket/);
+    await pressButton(/^Edit ticket/);
     await changeText(NAME_LABEL, 'Maria Souza');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(getCallInputs(services, 'updateTicket')).toEqual([
       { request_id: expect.any(String), unit_id: UNIT_ID, ticket_id: 'A01', customer_name: 'Maria Souza' },
@@ -150,10 +150,10 @@ describe('a waiting ticket', () => {
 
   test('is cancelled only after a confirmation', async () => {
     const services = await openActions({ updateTicketStatus: returnTicketResult });
-    await pressControl('Cancel ticket');
+    await pressButton('Cancel ticket');
     expect(getCallInputs(services, 'updateTicketStatus')).toEqual([]);
 
-    await pressControl('Cancel ticket');
+    await pressButton('Cancel ticket');
 
     expect(getCallInputs(services, 'updateTicketStatus')).toMatchObject([{ ticket_id: 'A01', status: 'cancelled' }]);
   });
@@ -162,10 +162,10 @@ describe('a waiting ticket', () => {
 test('forwards a ticket in service to the chosen room', async () => {
   const tickets = [{ ...WAITING, status: 'in_service', service_point_id: 'room-1' }];
   const services = await renderQueue({ tickets, handlers: { requeueTicket: returnTicketResult } });
-  await pressControl('Forward');
-  await pressControl('Room 02', 'radio');
+  await pressButton('Forward');
+  await pressControl('radio', 'Room 02');
 
-  await pressControl('Forward A01');
+  await pressButton('Forward A01');
 
   expect(getCallInputs(services, 'requeueTicket')).toMatchObject([{ ticket_id: 'A01', service_point_id: 'room-2' }]);
 });
@@ -175,10 +175,10 @@ describe('the notice', () => {
 
   test('is saved from the header', async () => {
     const services = await renderQueue({ handlers });
-    await pressControl('Notice on the TV');
+    await pressButton('Notice on the TV');
     await changeText('Notice', 'Back at 14:00');
 
-    await pressControl('Show on the TV');
+    await pressButton('Show on the TV');
 
     expect(getCallInputs(services, 'saveNotice')).toEqual([{ unit_id: UNIT_ID, notice_text: 'Back at 14:00' }]);
   });
@@ -188,9 +188,9 @@ describe('the notice', () => {
       handlers,
       prepare: ({ database }) => database.saveDocument('unitSettings', { id: UNIT_ID, notice_text: 'Back at 14:00' }),
     });
-    await pressControl('Edit');
+    await pressButton('Edit');
 
-    await pressControl('Clear notice');
+    await pressButton('Clear notice');
 
     expect(getCallInputs(services, 'saveNotice')).toEqual([{ unit_id: UNIT_ID, notice_text: '' }]);
   });

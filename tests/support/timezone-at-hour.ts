@@ -1,5 +1,5 @@
-/** Returns a time zone in which the current hour is `localHour`, so that a test never crosses the unit's midnight. */
-export function getMiddayTimezone(localHour = 12) {
+/** Returns a time zone in which the current hour is `localHour`. */
+export function getTimezoneAtHour(localHour) {
   const offsetHours = ((localHour - new Date().getUTCHours() + 35) % 24) - 11;
   // The sign in an Etc/GMT name is the opposite of its UTC offset.
   return `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;

@@ -11,7 +11,7 @@ const LINE_HEIGHT_RATIO = 1.2;
 const INITIAL_WIDTH = 358;
 
 /** A ticket or pairing code at the largest size that fits one line. A browser ignores `adjustsFontSizeToFit`. */
-export function LargeCode({ code, testID }: { code: string; testID?: string }) {
+export function FittedCode({ code, testID }: { code: string; testID?: string }) {
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const fontSize = Math.min(MAX_FONT_SIZE, Math.floor(width / (code.length * MAX_CHARACTER_WIDTH_RATIO)));
   return (

@@ -1,1 +1,0 @@
-export { useCloseWithToast } from '@/components/use-close-with-toast';
